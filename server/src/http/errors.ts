@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+const STATUS_BY_ERROR_CODE = {
+  malformed_request: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  slot_taken: 409,
+  payload_too_large: 413,
+  invalid_input: 422,
+  invalid_login_code: 422,
+  invalid_login_link: 422,
+  role_already_set: 422,
+  invalid_photo: 422,
+  slot_in_past: 422,
+  slot_overlap: 422,
+  recurrence_rule_overlap: 422,
+  appointment_limit_reached: 422,
+  appointment_same_day: 422,
+  appointment_overlap: 422,
+  undo_expired: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  mail_unavailable: 503,
+};
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+/** Maps a field name to the text that the user sees beside that field. */
+export const fieldErrorsSchema = z.record(z.string(), z.string());
+export type FieldErrors = z.infer<typeof fieldErrorsSchema>;
+
+export const errorSchema = z
+  .object({
+    code: z.enum(Object.keys(STATUS_BY_ERROR_CODE)).meta({ id: 'ErrorCode' }),
+    message: z.string(),
+    field_errors: fieldErrorsSchema.optional(),
+  })
+  .meta({ id: 'ErrorBody' });
+
+interface ApiErrorDetails extends ErrorOptions {
+  fieldErrors?: FieldErrors;
+  retryAfterSeconds?: number;
+}
+
+/** An error whose code and message are safe to send to the client. */
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: ApiErrorDetails = {},
+  ) {
+    super(message, details);
+    this.status = STATUS_BY_ERROR_CODE[code];
+  }
+}
+
+export function createInputError(fieldErrors: FieldErrors): ApiError {
+  const fieldNames = Object.keys(fieldErrors).join(', ');
+  return new ApiError('invalid_input', `Invalid value for: ${fieldNames}`, { fieldErrors });
+}
+
+/** Also covers another user's resource, so that the response does not reveal whether `id` exists. */
+export function createNotFoundError(resourceName: string, id: string): ApiError {
+  return new ApiError('not_found', `No ${resourceName} with id ${id}`);
+}

@@ -1,0 +1,61 @@
+import { and, eq } from 'drizzle-orm';
+import { getSingleRow } from '../../db/rows.js';
+import { ApiError, createNotFoundError } from '../../http/errors.js';
+import type { UserContext } from '../../http/route.js';
+import { releaseSlot, reserveSlot } from '../slots/reservation.js';
+import { lockUser } from '../users/lock.js';
+import { assertBookingLimits, listBookedAppointments } from './booking-limits.js';
+import { getUndoRequestDeadline } from './deadlines.js';
+import { appointments, type Appointment } from './tables.js';
+
+export function bookAppointment(
+  { db, now, user }: UserContext,
+  slotId: string,
+): Promise<Appointment> {
+  return db.transaction(async (tx) => {
+    // Concurrent requests of one patient would otherwise each pass the booking limits.
+    await lockUser(tx, user.id);
+    const booked = await listBookedAppointments(tx, user.id, now);
+    // A retry or a double tap returns the appointment of the first request.
+    const existingAppointment = booked.find((appointment) => appointment.slot_id === slotId);
+    if (existingAppointment !== undefined) {
+      return existingAppointment;
+    }
+
+    const slot = await reserveSlot(tx, slotId, now);
+    assertBookingLimits(booked, slot, now);
+    return tx
+      .insert(appointments)
+      .values({
+        slot_id: slot.id,
+        patient_id: user.id,
+        doctor_id: slot.doctor_id,
+        starts_at: slot.starts_at,
+        ends_at: slot.ends_at,
+        time_zone: slot.time_zone,
+        created_at: now,
+      })
+      .returning()
+      .then(getSingleRow);
+  });
+}
+
+export function undoBooking({ db, now, user }: UserContext, appointmentId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const [appointment] = await tx
+      .select()
+      .from(appointments)
+      .where(and(eq(appointments.id, appointmentId), eq(appointments.patient_id, user.id)))
+      .for('update');
+    if (appointment === undefined) {
+      throw createNotFoundError('appointment', appointmentId);
+    }
+    if (appointment.status !== 'booked' || now > getUndoRequestDeadline(appointment)) {
+      throw new ApiError('undo_expired', `Appointment ${appointmentId} can no longer be undone`);
+    }
+    await tx.delete(appointments).where(eq(appointments.id, appointmentId));
+    if (appointment.slot_id !== null) {
+      await releaseSlot(tx, appointment.slot_id);
+    }
+  });
+}

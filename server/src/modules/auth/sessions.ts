@@ -1,0 +1,44 @@
+import { subDays, subHours } from 'date-fns';
+import { and, eq, gt, lte } from 'drizzle-orm';
+import type { Executor } from '../../db/client.js';
+import type { Context } from '../../dependencies.js';
+import { ApiError } from '../../http/errors.js';
+import { generateToken, hashSecret } from '../../utils/secrets.js';
+import { users, type User } from '../users/tables.js';
+import { sessions } from './tables.js';
+
+const MAX_IDLE_DAYS = 90;
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(db: Executor, userId: string, now: Date): Promise<string> {
+  const token = generateToken();
+  await db
+    .insert(sessions)
+    .values({ token_hash: hashSecret(token), user_id: userId, last_used_at: now });
+  return token;
+}
+
+export async function authenticateToken({ db, now }: Context, token: string): Promise<User> {
+  const hasToken = eq(sessions.token_hash, hashSecret(token));
+  const [session] = await db
+    .select({ user: users, lastUsedAt: sessions.last_used_at })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.user_id))
+    .where(and(hasToken, gt(sessions.last_used_at, subDays(now, MAX_IDLE_DAYS))));
+  if (session === undefined) {
+    throw new ApiError('unauthenticated', 'The bearer token is unknown or expired');
+  }
+  // Updating at most hourly keeps a write off nearly every request.
+  if (session.lastUsedAt < subHours(now, 1)) {
+    await db.update(sessions).set({ last_used_at: now }).where(hasToken);
+  }
+  return session.user;
+}
+
+export async function deleteSession(db: Executor, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.token_hash, hashSecret(token)));
+}
+
+export async function deleteExpiredSessions({ db, now }: Context): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.last_used_at, subDays(now, MAX_IDLE_DAYS)));
+}

@@ -1,0 +1,91 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import { eq, sql } from 'drizzle-orm';
+import type { Executor, Transaction } from '../../db/client.js';
+import { createNotFoundError } from '../../http/errors.js';
+import type { UserContext } from '../../http/route.js';
+import { createIndexKeys } from '../../utils/search-keys.js';
+import { lockUser } from '../users/lock.js';
+import { users } from '../users/tables.js';
+import type { DoctorProfileInput } from './schemas.js';
+import { doctorProfiles } from './tables.js';
+
+/** Selects a DoctorSummary from `doctor_profiles` joined with `users`. */
+export const doctorSummaryColumns = {
+  id: doctorProfiles.user_id,
+  // As an SQL expression, so that Drizzle returns null for the whole object after a left join.
+  name: sql<string>`${users.name}`,
+  specialty: doctorProfiles.specialty,
+  clinic_name: doctorProfiles.clinic_name,
+  address: doctorProfiles.address,
+  lat: doctorProfiles.lat,
+  lng: doctorProfiles.lng,
+  time_zone: doctorProfiles.time_zone,
+  fee: doctorProfiles.fee,
+  currency: doctorProfiles.currency,
+  photo_url: doctorProfiles.photo_url,
+  rating_avg: doctorProfiles.rating_avg,
+  rating_count: doctorProfiles.rating_count,
+};
+
+export async function findDoctor(db: Executor, doctorId: string) {
+  const [doctor] = await db
+    .select({
+      ...doctorSummaryColumns,
+      bio: doctorProfiles.bio,
+      verified: doctorProfiles.verified,
+      rating_histogram: doctorProfiles.rating_histogram,
+    })
+    .from(doctorProfiles)
+    .innerJoin(users, eq(users.id, doctorProfiles.user_id))
+    .where(eq(doctorProfiles.user_id, doctorId));
+  return doctor;
+}
+
+/** An unverified doctor is visible only to themselves. */
+export async function getVisibleDoctor({ db, user }: UserContext, doctorId: string) {
+  const doctor = await findDoctor(db, doctorId);
+  if (doctor === undefined || (!doctor.verified && doctor.id !== user.id)) {
+    throw createNotFoundError('doctor', doctorId);
+  }
+  return doctor;
+}
+
+/** Serializes the transactions that change one doctor's slots or ratings. */
+export async function lockDoctor(tx: Transaction, doctorId: string) {
+  const [doctor] = await tx
+    .select({ id: doctorProfiles.user_id, time_zone: doctorProfiles.time_zone })
+    .from(doctorProfiles)
+    .where(eq(doctorProfiles.user_id, doctorId))
+    .for('no key update');
+  if (doctor === undefined) {
+    throw createNotFoundError('doctor', doctorId);
+  }
+  return doctor;
+}
+
+export async function saveDoctorProfile(context: UserContext, input: DoctorProfileInput) {
+  const profile = { ...input, time_zone: input.time_zone ?? lookUpTimeZone(input.lat, input.lng) };
+  await context.db.transaction(async (tx) => {
+    const user = await lockUser(tx, context.user.id);
+    await tx
+      .insert(doctorProfiles)
+      .values({ ...profile, user_id: user.id, search_keys: createIndexKeys(user.name) })
+      .onConflictDoUpdate({
+        target: doctorProfiles.user_id,
+        set: {
+          ...profile,
+          // The operator verified the previous specialty only.
+          verified: sql`${doctorProfiles.verified} and ${doctorProfiles.specialty} = ${input.specialty}`,
+        },
+      });
+  });
+  return getVisibleDoctor(context, context.user.id);
+}
+
+/** Clears `verified`, since the operator verified the previous name only. */
+export async function renameDoctor(tx: Transaction, doctorId: string, name: string): Promise<void> {
+  await tx
+    .update(doctorProfiles)
+    .set({ search_keys: createIndexKeys(name), verified: false })
+    .where(eq(doctorProfiles.user_id, doctorId));
+}

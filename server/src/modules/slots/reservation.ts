@@ -1,0 +1,49 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.js';
+import { ApiError, createNotFoundError } from '../../http/errors.js';
+import { doctorProfiles } from '../doctors/tables.js';
+import { assertFutureSlot } from './service.js';
+import { slots, type Slot } from './tables.js';
+
+export interface ReservedSlot extends Slot {
+  time_zone: string;
+}
+
+const hasVerifiedDoctor = and(
+  eq(doctorProfiles.user_id, slots.doctor_id),
+  eq(doctorProfiles.verified, true),
+);
+
+/** Moves a slot from free to booked. Of concurrent calls for one slot, exactly one succeeds. */
+export async function reserveSlot(
+  tx: Transaction,
+  slotId: string,
+  now: Date,
+): Promise<ReservedSlot> {
+  const [slot] = await tx
+    .update(slots)
+    .set({ status: 'booked' })
+    .from(doctorProfiles)
+    .where(and(eq(slots.id, slotId), eq(slots.status, 'free'), hasVerifiedDoctor))
+    .returning({ ...getTableColumns(slots), time_zone: doctorProfiles.time_zone });
+  if (slot === undefined) {
+    throw (await isSlotVisible(tx, slotId))
+      ? new ApiError('slot_taken', 'Slot just taken')
+      : createNotFoundError('slot', slotId);
+  }
+  assertFutureSlot(slot.starts_at, now);
+  return slot;
+}
+
+async function isSlotVisible(tx: Transaction, slotId: string): Promise<boolean> {
+  const rows = await tx
+    .select({ id: slots.id })
+    .from(slots)
+    .innerJoin(doctorProfiles, hasVerifiedDoctor)
+    .where(eq(slots.id, slotId));
+  return rows.length > 0;
+}
+
+export async function releaseSlot(tx: Transaction, slotId: string): Promise<void> {
+  await tx.update(slots).set({ status: 'free' }).where(eq(slots.id, slotId));
+}

@@ -1,0 +1,16 @@
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.js';
+import { createNotFoundError } from '../../http/errors.js';
+import { users, type User } from './tables.js';
+
+/**
+ * Serializes the transactions of one user and returns the current row. NO KEY UPDATE does not block
+ * inserts that reference the user.
+ */
+export async function lockUser(tx: Transaction, userId: string): Promise<User> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (user === undefined) {
+    throw createNotFoundError('user', userId);
+  }
+  return user;
+}
