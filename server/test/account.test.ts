@@ -1,0 +1,130 @@
+import { describe, expect, it } from 'vitest';
+import { BOSTON, createDoctor, createPatient, createUser } from './factories/users.js';
+import { setUpServer } from './support/set-up-server.js';
+
+const server = await setUpServer();
+
+const PROFILE = {
+  specialty: 'cardiology',
+  clinic_name: 'Harbor Heart Clinic',
+  address: '24 Beacon Street',
+  ...BOSTON,
+};
+
+describe('PATCH /me', () => {
+  it('saves a patient profile', async () => {
+    const user = await createUser(server);
+    const profile = { role: 'patient', name: 'Maria', birth_year: 1958, conditions: ['Asthma'] };
+
+    await user.api.patch('/me').send(profile);
+
+    expect((await user.api.get('/me')).body).toMatchObject(profile);
+  });
+
+  it('keeps the fields that the request omits', async () => {
+    const patient = await createPatient(server);
+
+    const response = await patient.api.patch('/me').send({});
+
+    expect(response.body).toMatchObject({ name: 'Maria Alvarez', birth_year: 1958 });
+  });
+
+  it('refuses to change the role', async () => {
+    const patient = await createPatient(server);
+
+    const response = await patient.api.patch('/me').send({ role: 'doctor' });
+
+    expect(response.body.code).toBe('role_already_set');
+  });
+
+  it('requires a name with the role', async () => {
+    const user = await createUser(server);
+
+    const response = await user.api.patch('/me').send({ role: 'patient' });
+
+    expect(response.body.field_errors).toEqual({ name: 'Enter your name' });
+  });
+
+  it.each([
+    { birth_year: 1899, status: 422 },
+    { birth_year: 1900, status: 200 },
+    { birth_year: 2027, status: 200 },
+    { birth_year: 2028, status: 422 },
+  ])('returns $status for birth_year $birth_year', async ({ birth_year, status }) => {
+    const patient = await createPatient(server);
+
+    const response = await patient.api.patch('/me').send({ birth_year });
+
+    expect(response.status).toBe(status);
+  });
+
+  it.each([
+    { name: 'Dr. Amara Okafor', verified: true },
+    { name: 'Dr. Someone Else', verified: false },
+  ])('leaves verified $verified when a doctor saves the name $name', async ({ name, verified }) => {
+    const doctor = await createDoctor(server);
+
+    const response = await doctor.api.patch('/me').send({ name });
+
+    expect(response.body.doctor_profile.verified).toBe(verified);
+  });
+});
+
+describe('PUT /me/doctor-profile', () => {
+  const createNewDoctor = () => createUser(server, { role: 'doctor', name: 'Dr. New' });
+
+  it('does not let doctors verify themselves', async () => {
+    const doctor = await createNewDoctor();
+
+    const response = await doctor.api
+      .put('/me/doctor-profile')
+      .send({ ...PROFILE, verified: true });
+
+    expect(response.body.verified).toBe(false);
+  });
+
+  it('derives the time zone from the position', async () => {
+    const doctor = await createNewDoctor();
+
+    const response = await doctor.api.put('/me/doctor-profile').send(PROFILE);
+
+    expect(response.body.time_zone).toBe('America/New_York');
+  });
+
+  it('prefers an explicit time zone', async () => {
+    const doctor = await createNewDoctor();
+
+    const response = await doctor.api
+      .put('/me/doctor-profile')
+      .send({ ...PROFILE, time_zone: 'America/Chicago' });
+
+    expect(response.body.time_zone).toBe('America/Chicago');
+  });
+
+  it.each(['Mars/Olympus', '+05:00', 'EST'])('rejects the time zone %s', async (time_zone) => {
+    const doctor = await createNewDoctor();
+
+    const response = await doctor.api.put('/me/doctor-profile').send({ ...PROFILE, time_zone });
+
+    expect(response.body.field_errors).toHaveProperty('time_zone');
+  });
+
+  it.each([
+    { changes: { fee: 90 }, verified: true },
+    { changes: { specialty: 'urology' }, verified: false },
+  ])('leaves verified $verified after the change $changes', async ({ changes, verified }) => {
+    const doctor = await createDoctor(server);
+
+    const response = await doctor.api.put('/me/doctor-profile').send({ ...PROFILE, ...changes });
+
+    expect(response.body.verified).toBe(verified);
+  });
+
+  it('returns 403 for a patient', async () => {
+    const patient = await createPatient(server);
+
+    const response = await patient.api.put('/me/doctor-profile').send(PROFILE);
+
+    expect(response.status).toBe(403);
+  });
+});

@@ -1,0 +1,6 @@
+import { migrateDatabase } from '../../src/db/migrate.js';
+import { createTemplateDatabase } from './template-database.js';
+
+export default function setUpTemplateDatabase() {
+  return createTemplateDatabase(migrateDatabase);
+}
