@@ -1,0 +1,72 @@
+import { and, desc, eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Executor } from '../../db/client.js';
+import { createNotFoundError } from '../../http/errors.js';
+import { createPage, decodeCursor } from '../../http/pagination.js';
+import type { UserContext } from '../../http/route.js';
+import { idSchema, instantInputSchema } from '../../http/schemas.js';
+import { devices } from '../devices/tables.js';
+import { authorizeReadingKinds } from './access.js';
+import type { ReadingQuery } from './schemas.js';
+import { readingKindEnum, readings, type ReadingKind } from './tables.js';
+
+const PAGE_SIZE = 50;
+
+export const readingSortKey = sql`(${readings.measured_at}, ${readings.id})`;
+const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
+const newestFirstOrder = [desc(readings.measured_at), desc(readings.id)];
+
+export function selectReadings(db: Executor) {
+  return db
+    .select({ ...getTableColumns(readings), device_name: devices.model })
+    .from(readings)
+    .leftJoin(
+      devices,
+      and(eq(devices.owner_id, readings.owner_id), eq(devices.id, readings.device_id)),
+    );
+}
+
+export type ReadingWithDevice = Awaited<ReturnType<typeof selectReadings>>[number];
+
+export function buildKeyCondition(ownerId: string, readingId: string) {
+  return and(eq(readings.owner_id, ownerId), eq(readings.id, readingId));
+}
+
+export async function getReading(
+  db: Executor,
+  ownerId: string,
+  readingId: string,
+  kinds: ReadingKind[] = readingKindEnum.enumValues,
+): Promise<ReadingWithDevice> {
+  const [reading] = await selectReadings(db).where(buildKeyCondition(ownerId, readingId));
+  if (reading === undefined || !kinds.includes(reading.kind)) {
+    throw createNotFoundError('reading', readingId);
+  }
+  return reading;
+}
+
+export async function listReadings(context: UserContext, patientId: string, query: ReadingQuery) {
+  const kinds = authorizeReadingKinds(context, patientId, query.kind);
+  const cursorCondition = query.cursor
+    ? lt(readingSortKey, decodeCursor(query.cursor, sortKeySchema))
+    : undefined;
+
+  const rows = await selectReadings(context.db)
+    .where(and(eq(readings.owner_id, patientId), inArray(readings.kind, kinds), cursorCondition))
+    .orderBy(...newestFirstOrder)
+    .limit(PAGE_SIZE + 1);
+  return createPage(rows, PAGE_SIZE, (item) => [item.measured_at, item.id]);
+}
+
+export async function getLatestReadings(context: UserContext, patientId: string) {
+  const kinds = authorizeReadingKinds(context, patientId);
+  const latest: Record<ReadingKind, ReadingWithDevice | null> = { glucose: null, bp: null };
+  for (const kind of kinds) {
+    const [reading] = await selectReadings(context.db)
+      .where(and(eq(readings.owner_id, patientId), eq(readings.kind, kind)))
+      .orderBy(...newestFirstOrder)
+      .limit(1);
+    latest[kind] = reading ?? null;
+  }
+  return { kinds, ...latest };
+}
