@@ -53,7 +53,9 @@ async function addRecentReadingIds(db: Executor, device: Device) {
     db
       .select({ id: table.id, created_at: table.created_at })
       .from(table)
-      .where(and(eq(table.owner_id, device.owner_id), eq(table.device_id, device.id)));
+      .where(and(eq(table.owner_id, device.owner_id), eq(table.device_id, device.id)))
+      .orderBy(desc(table.created_at))
+      .limit(RECENT_READING_COUNT);
 
   // Ordered by arrival, because a meter whose clock was reset dates new records in the past.
   const rows = await selectIds(readings)

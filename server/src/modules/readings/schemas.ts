@@ -13,7 +13,7 @@ import { flagEnum, mealContextEnum, readingKindEnum, readingSourceEnum } from '.
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 export const readingKindSchema = z.enum(readingKindEnum.enumValues).meta({ id: 'ReadingKind' });
-export const flagSchema = z.enum(flagEnum.enumValues).meta({ id: 'Flag' });
+const flagSchema = z.enum(flagEnum.enumValues).meta({ id: 'Flag' });
 export const mealContextSchema = z.enum(mealContextEnum.enumValues).meta({ id: 'MealContext' });
 
 /** The values of a reading or of an aggregate. Those of the other kind are null. */

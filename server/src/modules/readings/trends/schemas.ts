@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { instantOutputSchema } from '../../../http/schemas.js';
 import {
   flaggedValuesSchema,
-  flagSchema,
   mealContextSchema,
   readingKindSchema,
   readingSchema,
@@ -29,7 +28,12 @@ export const GROUP_NAMES = groupNameSchema.options;
 const statisticsSchema = z
   .object({
     ...summarySchema.shape,
-    flag_counts: z.record(flagSchema, z.number()),
+    flag_counts: z.object({
+      low: z.number(),
+      normal: z.number(),
+      high: z.number(),
+      very_high: z.number(),
+    }),
     groups: z
       .array(z.object({ name: groupNameSchema, ...summarySchema.shape }))
       .describe('Meal contexts for glucose, times of day for blood pressure. Omits empty groups.'),
