@@ -5,6 +5,7 @@ import { createContext, systemClock, type Dependencies } from '../src/dependenci
 import { startJobRunner } from '../src/jobs/runner.js';
 import { createLogger } from '../src/logger.js';
 import { createSmtpMailer } from '../src/mailer.js';
+import { extendRecurrenceRules } from '../src/modules/slots/recurrence-rules.js';
 import { importTowns } from '../src/modules/towns/import.js';
 import { startInbox } from './inbox.js';
 import { createDatabaseIfAbsent, devDatabaseUrl } from './postgres.js';
@@ -24,6 +25,7 @@ const dependencies: Dependencies = {
   db: createDatabase(devDatabaseUrl, logger),
   clock: systemClock,
   mailer: createSmtpMailer(inbox.smtpUrl, 'Wellnear <hello@example.com>'),
+  pushSenders: {},
   logger,
   publicUrl: `http://localhost:${PORT}`,
   trustedProxyCount: 0,
@@ -32,6 +34,8 @@ const dependencies: Dependencies = {
 console.log('Preparing the database…');
 await migrateDatabase(dependencies.db);
 await Promise.all([importTowns(dependencies.db), seedDatabase(createContext(dependencies))]);
+// A database that was seeded weeks ago must have slots before the first request.
+await extendRecurrenceRules(createContext(dependencies));
 await startJobRunner(dependencies);
 await once(createPreviewApp(dependencies).listen(PORT), 'listening');
 

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Database } from './db/client.js';
 import type { Mailer } from './mailer.js';
+import type { PushSenders } from './push/sender.js';
 
 export interface Clock {
   getCurrentTime(): Date;
@@ -11,6 +12,7 @@ export interface Dependencies {
   db: Database;
   clock: Clock;
   mailer: Mailer;
+  pushSenders: PushSenders;
   logger: Logger;
   /** Base URL of this server as phones reach it, without a trailing slash. */
   publicUrl: string;

@@ -6,6 +6,7 @@ import { systemClock, type Dependencies } from './dependencies.js';
 import { startJobRunner } from './jobs/runner.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mailer.js';
+import { createPushSenders, pushConfigSchema } from './push/config.js';
 
 const config = readEnvironment(configSchema);
 const logger = createLogger('info');
@@ -13,6 +14,7 @@ const dependencies: Dependencies = {
   db: createDatabase(config.DATABASE_URL, logger),
   clock: systemClock,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  pushSenders: createPushSenders(readEnvironment(pushConfigSchema)),
   logger,
   publicUrl: config.PUBLIC_URL,
   trustedProxyCount: config.TRUST_PROXY,
@@ -26,4 +28,7 @@ logger.info({ address: server.address() }, 'Server listening');
 await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 logger.info('Finishing active requests and jobs');
 await Promise.all([once(server.close(), 'close'), jobRunner.stop()]);
+for (const sender of Object.values(dependencies.pushSenders)) {
+  await sender.close?.();
+}
 await dependencies.db.$client.end();

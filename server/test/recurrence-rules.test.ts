@@ -2,15 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { extendRecurrenceRules } from '../src/modules/slots/recurrence-rules.js';
 import { createSlot } from './factories/scheduling.js';
 import { createDoctor } from './factories/users.js';
+import { postRule } from './support/requests.js';
 import { setUpServer } from './support/set-up-server.js';
 
 const server = await setUpServer();
-
-const MONDAY_RULE = { weekdays: [1], start_time: '09:00', end_time: '09:30', duration_minutes: 30 };
-
-function postRule(doctor, overrides = {}) {
-  return doctor.api.post('/recurrence-rules').send({ ...MONDAY_RULE, ...overrides });
-}
 
 async function listFreeStartTimes(doctor) {
   const response = await doctor.api.get(`/doctors/${doctor.id}/slots`);

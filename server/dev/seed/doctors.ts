@@ -1,5 +1,5 @@
 import type { Context } from '../../src/dependencies.js';
-import { saveDoctorProfile } from '../../src/modules/doctors/service.js';
+import { saveDoctorProfile } from '../../src/modules/doctors/profile.js';
 import { doctorProfiles } from '../../src/modules/doctors/tables.js';
 import { createRecurrenceRule } from '../../src/modules/slots/recurrence-rules.js';
 import type { WeeklyPattern } from '../../src/modules/slots/recurrence.js';
@@ -10,7 +10,7 @@ import { seedUser } from './users.js';
 
 export type DemoDoctor = Awaited<ReturnType<typeof saveDoctorProfile>>;
 
-const WEEKLY_SCHEDULES: WeeklyPattern[][] = [
+export const WEEKLY_SCHEDULES: WeeklyPattern[][] = [
   [
     { weekdays: [1, 2, 3, 4, 5], start_time: '09:00', end_time: '12:00', duration_minutes: 30 },
     { weekdays: [1, 3, 5], start_time: '13:30', end_time: '16:30', duration_minutes: 30 },

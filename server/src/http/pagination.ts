@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createInputError } from './errors.js';
+import { idSchema, instantInputSchema } from './schemas.js';
 
 export interface Page<Item> {
   items: Item[];
@@ -7,6 +8,9 @@ export interface Page<Item> {
 }
 
 export const cursorSchema = z.string().max(500).optional();
+
+/** The sort key of a list that is ordered by an instant, then by id. */
+export const instantSortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), next_cursor: z.string().nullable() });

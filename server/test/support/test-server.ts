@@ -9,6 +9,8 @@ import { createDatabase, type Database } from '../../src/db/client.js';
 import { createContext } from '../../src/dependencies.js';
 import { createLogger } from '../../src/logger.js';
 import { createSmtpMailer, type Mail } from '../../src/mailer.js';
+import { runDueJobs } from './due-jobs.js';
+import { RecordingPushSender } from './recording-push-sender.js';
 import { generateDatabaseName } from './template-database.js';
 import { TestClock } from './test-clock.js';
 
@@ -23,7 +25,7 @@ async function deleteAllRows(db: Database) {
   await db.$client.query(`with ${deletions.join()} delete from graphile_worker._private_jobs`);
 }
 
-/** Serves the app on a loopback port, with its own database, clock and SMTP inbox. */
+/** Serves the app on a loopback port, with its own database, clock, SMTP inbox and push sender. */
 export async function startTestServer(createRequestHandler = createApp) {
   const databaseName = generateDatabaseName();
   const databaseUrl = getDatabaseUrl(databaseName);
@@ -37,10 +39,13 @@ export async function startTestServer(createRequestHandler = createApp) {
   await once(httpServer, 'listening');
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
 
+  const pushSender = new RecordingPushSender();
+  const defaultPushSenders = { ios: pushSender, android: pushSender };
   const dependencies = {
     db: createDatabase(databaseUrl, logger),
     clock: new TestClock(),
     mailer: createSmtpMailer(inbox.smtpUrl, 'Wellnear <hello@example.com>'),
+    pushSenders: { ...defaultPushSenders },
     logger,
     publicUrl: url,
     trustedProxyCount: 0,
@@ -53,13 +58,18 @@ export async function startTestServer(createRequestHandler = createApp) {
     databaseUrl,
     mails,
     logLines,
+    pushSender,
     /** A client without a session. */
     api: supertest.agent(url),
     /** Returns the argument for calling a job or a service directly. */
     createContext: () => createContext(dependencies),
+    /** Runs the queued jobs that are due on the test clock, and the jobs that they enqueue. */
+    runDueJobs: () => runDueJobs(dependencies),
     async resetState() {
       mails.length = 0;
       logLines.length = 0;
+      pushSender.resetState();
+      Object.assign(dependencies.pushSenders, defaultPushSenders);
       dependencies.clock.resetTime();
       await deleteAllRows(dependencies.db);
     },

@@ -1,64 +1,120 @@
-import { and, asc, desc, eq, gt, lt, not, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import type { Executor } from '../../db/client.js';
+import { and, asc, desc, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Executor, Transaction } from '../../db/client.js';
+import { getSingleRow } from '../../db/rows.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { createPage, decodeCursor } from '../../http/pagination.js';
+import { createPage, decodeCursor, instantSortKeySchema } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
-import { idSchema, instantInputSchema } from '../../http/schemas.js';
 import { doctorSummaryColumns } from '../doctors/service.js';
 import { doctorProfiles } from '../doctors/tables.js';
+import { addEditDeadline, buildRatableCondition, getRatingDeadline } from '../ratings/deadlines.js';
+import { ratings } from '../ratings/tables.js';
 import { users, type User } from '../users/tables.js';
-import { getUndoDeadline } from './deadlines.js';
+import { getCancellationDeadline, getUndoDeadline } from './deadlines.js';
 import type { AppointmentQuery } from './schemas.js';
-import { appointments } from './tables.js';
+import { appointments, type Appointment } from './tables.js';
 
 const PAGE_SIZE = 20;
 
-const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
+export const patients = alias(users, 'patients');
+
+/** What a doctor sees of a patient without a grant. */
+export const patientSummaryColumns = {
+  id: patients.id,
+  name: patients.name,
+  birth_year: patients.birth_year,
+  sex: patients.sex,
+};
 
 function selectAppointments(db: Executor) {
   return db
-    .select({ appointment: appointments, doctor: doctorSummaryColumns })
+    .select({
+      appointment: appointments,
+      doctor: doctorSummaryColumns,
+      patient: patientSummaryColumns,
+      rating: ratings,
+    })
     .from(appointments)
     .leftJoin(doctorProfiles, eq(doctorProfiles.user_id, appointments.doctor_id))
-    .leftJoin(users, eq(users.id, appointments.doctor_id));
+    .leftJoin(users, eq(users.id, appointments.doctor_id))
+    .leftJoin(patients, eq(patients.id, appointments.patient_id))
+    .leftJoin(ratings, eq(ratings.appointment_id, appointments.id));
 }
 
 type AppointmentRow = Awaited<ReturnType<typeof selectAppointments>>[number];
 
-function serializeAppointment({ appointment, doctor }: AppointmentRow) {
-  return { ...appointment, doctor, undoable_until: getUndoDeadline(appointment) };
+function serializeAppointment({ now, user }: UserContext, row: AppointmentRow) {
+  const { appointment, doctor, patient, rating } = row;
+  const isPatient = appointment.patient_id === user.id;
+  return {
+    ...appointment,
+    doctor,
+    patient,
+    undoable_until: getUndoDeadline(appointment),
+    cancellable_until:
+      appointment.status === 'booked' ? getCancellationDeadline(appointment) : null,
+    // Either field would tell the doctor which appointment a review belongs to.
+    ratable_until: isPatient ? getRatingDeadline(appointment, now) : null,
+    rating: isPatient && rating ? addEditDeadline(rating) : null,
+  };
 }
 
-function buildParticipantCondition(user: User) {
+export function buildParticipantCondition(user: User) {
   return eq(user.role === 'doctor' ? appointments.doctor_id : appointments.patient_id, user.id);
 }
 
-export async function getAppointment({ db, user }: UserContext, appointmentId: string) {
-  const [row] = await selectAppointments(db).where(
-    and(eq(appointments.id, appointmentId), buildParticipantCondition(user)),
+function buildPeriodCondition({ now, user }: UserContext, period: AppointmentQuery['period']) {
+  const { status, ends_at, patient_id } = appointments;
+  const isUpcoming = sql`(${status} = 'booked' and ${ends_at} > ${now})`;
+  switch (period) {
+    case 'upcoming':
+      return isUpcoming;
+    case 'past':
+      return not(isUpcoming);
+    case 'awaiting_confirmation':
+      return and(eq(status, 'booked'), lte(ends_at, now));
+    case 'ratable':
+      return and(eq(patient_id, user.id), buildRatableCondition(now));
+  }
+}
+
+export async function getAppointment(context: UserContext, appointmentId: string) {
+  const [row] = await selectAppointments(context.db).where(
+    and(eq(appointments.id, appointmentId), buildParticipantCondition(context.user)),
   );
   if (row === undefined) {
     throw createNotFoundError('appointment', appointmentId);
   }
-  return serializeAppointment(row);
+  return serializeAppointment(context, row);
 }
 
 /** Upcoming appointments are listed earliest first, and all others latest first. */
-export async function listAppointments({ db, now, user }: UserContext, query: AppointmentQuery) {
-  const { id, status, starts_at, ends_at } = appointments;
-  const isUpcoming = sql`(${status} = 'booked' and ${ends_at} > ${now})`;
-  const { periodCondition, sortBy, isAfter } =
-    query.period === 'upcoming'
-      ? { periodCondition: isUpcoming, sortBy: asc, isAfter: gt }
-      : { periodCondition: not(isUpcoming), sortBy: desc, isAfter: lt };
-  const cursorCondition = query.cursor
-    ? isAfter(sql`(${starts_at}, ${id})`, decodeCursor(query.cursor, sortKeySchema))
+export async function listAppointments(context: UserContext, { period, cursor }: AppointmentQuery) {
+  const { id, starts_at } = appointments;
+  const { sortBy, isAfter } =
+    period === 'upcoming' ? { sortBy: asc, isAfter: gt } : { sortBy: desc, isAfter: lt };
+  const cursorCondition = cursor
+    ? isAfter(sql`(${starts_at}, ${id})`, decodeCursor(cursor, instantSortKeySchema))
     : undefined;
+  const periodCondition = buildPeriodCondition(context, period);
 
-  const rows = await selectAppointments(db)
-    .where(and(buildParticipantCondition(user), periodCondition, cursorCondition))
+  const rows = await selectAppointments(context.db)
+    .where(and(buildParticipantCondition(context.user), periodCondition, cursorCondition))
     .orderBy(sortBy(starts_at), sortBy(id))
     .limit(PAGE_SIZE + 1);
-  return createPage(rows.map(serializeAppointment), PAGE_SIZE, (item) => [item.starts_at, item.id]);
+  const items = rows.map((row) => serializeAppointment(context, row));
+  return createPage(items, PAGE_SIZE, (item) => [item.starts_at, item.id]);
+}
+
+export function updateAppointment(
+  tx: Transaction,
+  appointmentId: string,
+  changes: Partial<Appointment>,
+): Promise<Appointment> {
+  return tx
+    .update(appointments)
+    .set(changes)
+    .where(eq(appointments.id, appointmentId))
+    .returning()
+    .then(getSingleRow);
 }

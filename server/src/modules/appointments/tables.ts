@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns.js';
 import { doctorProfiles } from '../doctors/tables.js';
 import { slots } from '../slots/tables.js';
@@ -28,6 +28,10 @@ export const appointments = pgTable(
     cancel_reason: text(),
     created_at: defineInstantColumn().notNull(),
     completed_at: defineInstantColumn(),
+    /** Reminders due up to this instant are sent or skipped. Null means `created_at`. */
+    reminded_until: defineInstantColumn(),
+    /** Stays true when the rating is removed, so that it cannot be posted again. */
+    rated: boolean().notNull().default(false),
   },
   (table) => [
     // Excludes cancelled appointments, so that their slot can be booked again.

@@ -52,7 +52,7 @@ export async function verifyLogin(context: Context, credentials: Credentials) {
       : await redeemCode(context, credentials.email, credentials.code);
   const user = await findOrCreateUser(context, email);
   const token = await createSession(context.db, user.id, context.now);
-  return { token, user: await getAccount({ ...context, user }) };
+  return { token, user: await getAccount({ ...context, user }, token) };
 }
 
 async function redeemLink(context: Context, linkToken: string): Promise<string> {

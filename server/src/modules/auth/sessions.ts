@@ -1,6 +1,6 @@
 import { subDays, subHours } from 'date-fns';
 import { and, eq, gt, lte } from 'drizzle-orm';
-import type { Executor } from '../../db/client.js';
+import type { Executor, Transaction } from '../../db/client.js';
 import type { Context } from '../../dependencies.js';
 import { ApiError } from '../../http/errors.js';
 import { generateToken, hashSecret } from '../../utils/secrets.js';
@@ -33,6 +33,18 @@ export async function authenticateToken({ db, now }: Context, token: string): Pr
     await db.update(sessions).set({ last_used_at: now }).where(hasToken);
   }
   return session.user;
+}
+
+export async function lockSession(tx: Transaction, token: string) {
+  const [session] = await tx
+    .select()
+    .from(sessions)
+    .where(eq(sessions.token_hash, hashSecret(token)))
+    .for('no key update');
+  if (session === undefined) {
+    throw new ApiError('unauthenticated', 'The session of the bearer token has been deleted');
+  }
+  return session;
 }
 
 export async function deleteSession(db: Executor, token: string): Promise<void> {

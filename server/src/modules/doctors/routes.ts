@@ -3,6 +3,7 @@ import { definePublicRoute, defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { readPhotoUpload } from './photo-upload.js';
 import { getPhoto, savePhoto } from './photos.js';
+import { saveDoctorProfile } from './profile.js';
 import {
   doctorProfileInputSchema,
   doctorSchema,
@@ -10,7 +11,7 @@ import {
   doctorSearchSchema,
 } from './schemas.js';
 import { searchDoctors } from './search.js';
-import { getVisibleDoctor, saveDoctorProfile } from './service.js';
+import { getVisibleDoctor } from './service.js';
 
 export const doctorRoutes = [
   defineRoute(

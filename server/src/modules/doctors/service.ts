@@ -1,12 +1,9 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
 import { eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.js';
 import { createNotFoundError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { createIndexKeys } from '../../utils/search-keys.js';
-import { lockUser } from '../users/lock.js';
 import { users } from '../users/tables.js';
-import type { DoctorProfileInput } from './schemas.js';
 import { doctorProfiles } from './tables.js';
 
 /** Selects a DoctorSummary from `doctor_profiles` joined with `users`. */
@@ -50,7 +47,7 @@ export async function getVisibleDoctor({ db, user }: UserContext, doctorId: stri
   return doctor;
 }
 
-/** Serializes the transactions that change one doctor's slots or ratings. */
+/** Serializes the transactions that change one doctor's slots, appointments or ratings. */
 export async function lockDoctor(tx: Transaction, doctorId: string) {
   const [doctor] = await tx
     .select({ id: doctorProfiles.user_id, time_zone: doctorProfiles.time_zone })
@@ -61,25 +58,6 @@ export async function lockDoctor(tx: Transaction, doctorId: string) {
     throw createNotFoundError('doctor', doctorId);
   }
   return doctor;
-}
-
-export async function saveDoctorProfile(context: UserContext, input: DoctorProfileInput) {
-  const profile = { ...input, time_zone: input.time_zone ?? lookUpTimeZone(input.lat, input.lng) };
-  await context.db.transaction(async (tx) => {
-    const user = await lockUser(tx, context.user.id);
-    await tx
-      .insert(doctorProfiles)
-      .values({ ...profile, user_id: user.id, search_keys: createIndexKeys(user.name) })
-      .onConflictDoUpdate({
-        target: doctorProfiles.user_id,
-        set: {
-          ...profile,
-          // The operator verified the previous specialty only.
-          verified: sql`${doctorProfiles.verified} and ${doctorProfiles.specialty} = ${input.specialty}`,
-        },
-      });
-  });
-  return getVisibleDoctor(context, context.user.id);
 }
 
 /** Clears `verified`, since the operator verified the previous name only. */

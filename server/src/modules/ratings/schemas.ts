@@ -1,5 +1,39 @@
 import { z } from 'zod';
-import { createQueryNumberSchema, instantOutputSchema } from '../../http/schemas.js';
+import {
+  createQueryNumberSchema,
+  createTextSchema,
+  idSchema,
+  instantOutputSchema,
+} from '../../http/schemas.js';
+
+const STARS_MESSAGE = 'Choose 1 to 5 stars';
+
+export const ratingSchema = z
+  .object({
+    id: z.string(),
+    appointment_id: z.string(),
+    stars: z.number(),
+    feedback: z.string().nullable(),
+    created_at: instantOutputSchema,
+    updated_at: instantOutputSchema,
+    editable_until: instantOutputSchema,
+  })
+  .meta({ id: 'Rating' });
+
+const ratingContentSchema = z.object({
+  stars: z.int(STARS_MESSAGE).min(1, STARS_MESSAGE).max(5, STARS_MESSAGE),
+  feedback: createTextSchema(1000)
+    .transform((text) => text || null)
+    .nullish(),
+});
+
+export const ratingInputSchema = ratingContentSchema
+  .extend({ appointment_id: idSchema })
+  .meta({ id: 'RatingInput' });
+export type RatingInput = z.output<typeof ratingInputSchema>;
+
+export const ratingChangesSchema = ratingContentSchema.partial().meta({ id: 'RatingChanges' });
+export type RatingChanges = z.output<typeof ratingChangesSchema>;
 
 const reviewSchema = z
   .object({

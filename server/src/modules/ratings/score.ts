@@ -1,8 +1,10 @@
-import { subDays } from 'date-fns';
-import { and, count, eq, gte } from 'drizzle-orm';
+import { subHours } from 'date-fns';
+import { and, count, eq, gte, isNotNull } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import type { Transaction } from '../../db/client.js';
+import type { Context } from '../../dependencies.js';
 import { appointments } from '../appointments/tables.js';
+import { lockDoctor } from '../doctors/service.js';
 import { doctorProfiles, PRIOR_RATING } from '../doctors/tables.js';
 import { ratings } from './tables.js';
 
@@ -37,7 +39,7 @@ export async function recalculateScore(tx: Transaction, doctorId: string, now: D
     appointments,
     and(
       eq(appointments.doctor_id, doctorId),
-      gte(appointments.completed_at, subDays(now, ACTIVITY_WINDOW_DAYS)),
+      gte(appointments.completed_at, subHours(now, ACTIVITY_WINDOW_DAYS * 24)),
     ),
   );
   const ratingCount = sumBy(groups, (group) => group.count);
@@ -54,4 +56,19 @@ export async function recalculateScore(tx: Transaction, doctorId: string, now: D
       rank_score: calculateRankScore({ starSum, ratingCount, completedCount }),
     })
     .where(eq(doctorProfiles.user_id, doctorId));
+}
+
+/** Completed appointments leave the activity window without any write that would update the score. */
+export async function refreshScores({ db, now }: Context): Promise<void> {
+  const doctors = await db
+    .selectDistinct({ id: doctorProfiles.user_id })
+    .from(doctorProfiles)
+    .innerJoin(appointments, eq(appointments.doctor_id, doctorProfiles.user_id))
+    .where(isNotNull(appointments.completed_at));
+  for (const { id } of doctors) {
+    await db.transaction(async (tx) => {
+      await lockDoctor(tx, id);
+      await recalculateScore(tx, id, now);
+    });
+  }
 }

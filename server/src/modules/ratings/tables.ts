@@ -27,3 +27,5 @@ export const ratings = pgTable(
     index().on(table.patient_id),
   ],
 );
+
+export type Rating = typeof ratings.$inferSelect;

@@ -2,8 +2,9 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { doctorProfiles } from '../doctors/tables.js';
+import { applyAbsences } from './absences.js';
 import { assertFutureSlot } from './service.js';
-import { slots, type Slot } from './tables.js';
+import { slots, type Slot, type UnbookedSlotStatus } from './tables.js';
 
 export interface ReservedSlot extends Slot {
   time_zone: string;
@@ -44,6 +45,15 @@ async function isSlotVisible(tx: Transaction, slotId: string): Promise<boolean> 
   return rows.length > 0;
 }
 
-export async function releaseSlot(tx: Transaction, slotId: string): Promise<void> {
-  await tx.update(slots).set({ status: 'free' }).where(eq(slots.id, slotId));
+/** Ends a reservation. A slot inside an absence is blocked, whatever `status` is. */
+export async function releaseSlot(
+  tx: Transaction,
+  slotId: string | null,
+  status: UnbookedSlotStatus,
+): Promise<void> {
+  if (slotId === null) {
+    return;
+  }
+  await tx.update(slots).set({ status }).where(eq(slots.id, slotId));
+  await applyAbsences(tx, eq(slots.id, slotId));
 }

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { instantInputSchema, instantOutputSchema } from '../../http/schemas.js';
+import { dateSchema, instantInputSchema, instantOutputSchema } from '../../http/schemas.js';
 import { parseMinuteOfDay } from './recurrence.js';
 import { slotStatusEnum } from './tables.js';
 
@@ -31,6 +31,8 @@ export const slotInputSchema = z
   .meta({ id: 'SlotInput' });
 export type SlotInput = z.output<typeof slotInputSchema>;
 
+export const slotChangesSchema = z.object({ status: slotSchema.shape.status.exclude(['booked']) });
+
 export const recurrenceRuleSchema = z
   .object({
     id: z.string(),
@@ -58,3 +60,21 @@ export const recurrenceRuleInputSchema = z
     { path: ['end_time'], error: 'End late enough for at least one visit' },
   )
   .meta({ id: 'RecurrenceRuleInput' });
+
+export const absenceSchema = z
+  .object({
+    id: z.string(),
+    start_date: z.string(),
+    end_date: z.string(),
+    booked_count: z.number().describe('Future appointments that remain booked on these days.'),
+  })
+  .meta({ id: 'Absence' });
+
+export const absenceInputSchema = z
+  .object({ start_date: dateSchema, end_date: dateSchema })
+  .refine((absence) => absence.start_date <= absence.end_date, {
+    path: ['end_date'],
+    error: 'The last day cannot be before the first',
+  })
+  .meta({ id: 'AbsenceInput' });
+export type AbsenceInput = z.output<typeof absenceInputSchema>;

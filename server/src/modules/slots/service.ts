@@ -1,9 +1,13 @@
-import { ApiError } from '../../http/errors.js';
+import { and, eq } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.js';
+import { getSingleRow } from '../../db/rows.js';
+import { ApiError, createNotFoundError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { getVisibleDoctor, lockDoctor } from '../doctors/service.js';
+import { applyAbsences } from './absences.js';
 import { selectFreeSlots } from './free-slots.js';
 import type { SlotInput } from './schemas.js';
-import { slots, type Slot } from './tables.js';
+import { slots, type Slot, type UnbookedSlotStatus } from './tables.js';
 
 export function assertFutureSlot(startsAt: Date, now: Date): void {
   if (startsAt <= now) {
@@ -29,6 +33,48 @@ export function createSlot({ db, now, user }: UserContext, input: SlotInput): Pr
     if (slot === undefined) {
       throw new ApiError('slot_overlap', 'The interval starts_at to ends_at overlaps another slot');
     }
-    return slot;
+    await applyAbsences(tx, eq(slots.id, slot.id));
+    return tx.select().from(slots).where(eq(slots.id, slot.id)).then(getSingleRow);
+  });
+}
+
+async function lockUnbookedSlot(tx: Transaction, doctorId: string, slotId: string): Promise<Slot> {
+  await lockDoctor(tx, doctorId);
+  const [slot] = await tx
+    .select()
+    .from(slots)
+    .where(and(eq(slots.id, slotId), eq(slots.doctor_id, doctorId)))
+    .for('no key update');
+  if (slot === undefined) {
+    throw createNotFoundError('slot', slotId);
+  }
+  if (slot.status === 'booked') {
+    throw new ApiError('slot_booked', `Slot ${slotId} has an appointment`);
+  }
+  return slot;
+}
+
+/** Overrides an absence for this slot: deleting the absence no longer changes it. */
+export function setSlotStatus(
+  { db, now, user }: UserContext,
+  slotId: string,
+  status: UnbookedSlotStatus,
+): Promise<Slot> {
+  return db.transaction(async (tx) => {
+    const slot = await lockUnbookedSlot(tx, user.id, slotId);
+    assertFutureSlot(slot.starts_at, now);
+    return tx
+      .update(slots)
+      .set({ status, absence_id: null })
+      .where(eq(slots.id, slotId))
+      .returning()
+      .then(getSingleRow);
+  });
+}
+
+export function deleteSlot({ db, user }: UserContext, slotId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockUnbookedSlot(tx, user.id, slotId);
+    await tx.delete(slots).where(eq(slots.id, slotId));
   });
 }

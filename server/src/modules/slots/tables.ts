@@ -28,6 +28,18 @@ export const recurrenceRules = pgTable(
   (table) => [index().on(table.doctor_id)],
 );
 
+export const absences = pgTable(
+  'absences',
+  {
+    id: defineIdColumn(),
+    doctor_id: defineDoctorIdColumn(),
+    /** Both dates are clinic-local and inclusive. */
+    start_date: date().notNull(),
+    end_date: date().notNull(),
+  },
+  (table) => [index().on(table.doctor_id, table.end_date)],
+);
+
 /** The `slots_no_overlap` exclusion constraint is in a custom migration; Drizzle cannot declare it. */
 export const slots = pgTable(
   'slots',
@@ -35,6 +47,8 @@ export const slots = pgTable(
     id: defineIdColumn(),
     doctor_id: defineDoctorIdColumn(),
     recurrence_rule_id: uuid().references(() => recurrenceRules.id, { onDelete: 'set null' }),
+    /** Set only while an absence blocks the slot. */
+    absence_id: uuid().references(() => absences.id, { onDelete: 'set null' }),
     starts_at: defineInstantColumn().notNull(),
     ends_at: defineInstantColumn().notNull(),
     status: slotStatusEnum().notNull().default('free'),
@@ -44,8 +58,12 @@ export const slots = pgTable(
       .on(table.doctor_id, table.starts_at)
       .where(sql`${table.status} = 'free'`),
     index().on(table.recurrence_rule_id),
+    index()
+      .on(table.absence_id)
+      .where(sql`${table.absence_id} is not null`),
   ],
 );
 
 export type RecurrenceRule = typeof recurrenceRules.$inferSelect;
 export type Slot = typeof slots.$inferSelect;
+export type UnbookedSlotStatus = Exclude<Slot['status'], 'booked'>;

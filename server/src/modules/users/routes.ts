@@ -1,4 +1,4 @@
-import { defineRoute } from '../../http/route.js';
+import { defineRoute, getBearerToken } from '../../http/route.js';
 import { userChangesSchema, userSchema } from './schemas.js';
 import { getAccount, updateAccount } from './service.js';
 
@@ -12,7 +12,7 @@ export const userRoutes = [
       output: userSchema,
       status: 200,
     },
-    getAccount,
+    (context, { request }) => getAccount(context, getBearerToken(request)),
   ),
 
   defineRoute(
@@ -24,6 +24,9 @@ export const userRoutes = [
       output: userSchema,
       status: 200,
     },
-    (context, { body }) => updateAccount(context, body),
+    async (context, { body, request }) => {
+      const user = await updateAccount(context, body);
+      return getAccount({ ...context, user }, getBearerToken(request));
+    },
   ),
 ];

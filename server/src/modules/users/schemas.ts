@@ -9,6 +9,13 @@ const roleSchema = z.enum(roleEnum.enumValues).meta({ id: 'Role' });
 export const sexSchema = z.enum(sexEnum.enumValues).meta({ id: 'Sex' });
 export const unitsSchema = z.enum(unitsEnum.enumValues).meta({ id: 'Units' });
 
+const notificationSettingsShape = {
+  notify_appointment_reminders: z.boolean(),
+  notify_bookings: z.boolean().describe('For a doctor: new and rescheduled appointments.'),
+  notify_low_readings: z.boolean(),
+  notify_very_high_readings: z.boolean(),
+};
+
 export const userSchema = z
   .object({
     id: z.string(),
@@ -19,9 +26,18 @@ export const userSchema = z
     sex: sexSchema.nullable(),
     conditions: z.array(z.string()),
     units: unitsSchema,
+    ...notificationSettingsShape,
+    push_enabled: z
+      .boolean()
+      .describe('Whether this session has a push token whose gateway is configured.'),
+    review_author_name: z.string().describe("The public name on this user's reviews."),
     doctor_profile: doctorSchema.nullable(),
   })
   .meta({ id: 'User' });
+
+export const patientSummarySchema = userSchema
+  .pick({ id: true, name: true, birth_year: true, sex: true })
+  .meta({ id: 'PatientSummary' });
 
 export const userChangesSchema = z
   .object({
@@ -31,6 +47,7 @@ export const userChangesSchema = z
     sex: sexSchema.nullable(),
     conditions: z.array(createTextSchema(60).min(1)).max(20, 'Choose at most 20 conditions'),
     units: unitsSchema,
+    ...notificationSettingsShape,
   })
   .partial()
   .meta({ id: 'UserChanges' });

@@ -4,6 +4,8 @@ import type { Context } from '../../dependencies.js';
 import { ApiError, createInputError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { findDoctor, renameDoctor } from '../doctors/service.js';
+import { isPushEnabled } from '../notifications/push-tokens.js';
+import { formatAuthorName } from '../ratings/author-name.js';
 import { lockUser } from './lock.js';
 import { BIRTH_YEAR_MESSAGE, type UserChanges } from './schemas.js';
 import { users, type User } from './tables.js';
@@ -17,13 +19,19 @@ export function findOrCreateUser({ db, now }: Context, email: string): Promise<U
     .then(getSingleRow);
 }
 
-export async function getAccount({ db, user }: UserContext) {
+export async function getAccount(context: UserContext, sessionToken: string) {
+  const { db, user } = context;
   const doctor = user.role === 'doctor' ? await findDoctor(db, user.id) : undefined;
-  return { ...user, doctor_profile: doctor ?? null };
+  return {
+    ...user,
+    doctor_profile: doctor ?? null,
+    push_enabled: await isPushEnabled(context, sessionToken),
+    review_author_name: formatAuthorName(user.name),
+  };
 }
 
-export async function updateAccount(context: UserContext, changes: UserChanges) {
-  const user = await context.db.transaction(async (tx) => {
+export function updateAccount(context: UserContext, changes: UserChanges): Promise<User> {
+  return context.db.transaction(async (tx) => {
     const currentUser = await lockUser(tx, context.user.id);
     assertValidChanges(currentUser, changes, context.now);
     const name = changes.name ?? currentUser.name;
@@ -37,7 +45,6 @@ export async function updateAccount(context: UserContext, changes: UserChanges) 
       .returning()
       .then(getSingleRow);
   });
-  return getAccount({ ...context, user });
 }
 
 function assertValidChanges(user: User, changes: UserChanges, now: Date): void {

@@ -1,4 +1,4 @@
-import { integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns.js';
 
 export const roleEnum = pgEnum('role', ['patient', 'doctor']);
@@ -15,8 +15,14 @@ export const users = pgTable('users', {
   sex: sexEnum(),
   conditions: text().array().notNull().default([]),
   units: unitsEnum().notNull().default('mgdl'),
+  notify_appointment_reminders: boolean().notNull().default(true),
+  /** For a doctor: new and rescheduled appointments. */
+  notify_bookings: boolean().notNull().default(true),
+  notify_low_readings: boolean().notNull().default(true),
+  notify_very_high_readings: boolean().notNull().default(true),
   created_at: defineInstantColumn().notNull(),
 });
 
 export type User = typeof users.$inferSelect;
 export type Role = NonNullable<User['role']>;
+export type NotificationSetting = Extract<keyof User, `notify_${string}`>;
