@@ -33,11 +33,7 @@ const CRITICAL_FEEDBACK = [
   null,
 ];
 
-export function buildCompletedAppointment(
-  doctor: DemoDoctor,
-  patient: UserContext,
-  daysAgo: number,
-) {
+function buildCompletedAppointment(doctor: DemoDoctor, patient: UserContext, daysAgo: number) {
   const date = addLocalDays(getLocalDate(patient.now, doctor.time_zone), -daysAgo);
   const startsAt = getInstant(date, 9 * 60 + (daysAgo % 6) * 30, doctor.time_zone);
   const endsAt = addMinutes(startsAt, 30);
@@ -51,6 +47,7 @@ export function buildCompletedAppointment(
     time_zone: doctor.time_zone,
     created_at: startsAt,
     completed_at: endsAt,
+    rated: true,
   };
 }
 

@@ -4,3 +4,5 @@ export const TEST_LOGINS = {
   relative: { email: 'elena@example.com', description: "The patient's daughter" },
   doctor: { email: 'okafor@example.com', description: 'Cardiologist in Boston' },
 };
+
+export const TEST_LOGIN_TIME_ZONE = 'America/New_York';
