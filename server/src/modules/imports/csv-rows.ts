@@ -15,7 +15,8 @@ import { createFileError } from './errors.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LINE_COUNT = 50;
-const CHUNK_BYTES = 16 * 1024;
+const HEADER_SEARCH_BYTES = 16 * 1024;
+const CHUNK_BYTES = 2048;
 const EMPTY_CELLS = new Set(['', '-', '--']);
 
 const CSV_OPTIONS = {
@@ -40,34 +41,53 @@ export interface Row {
   extraCells: string[];
 }
 
-/** Returns the delimiter that yields the best header. Throws if `file` has no usable header. */
-export function detectDelimiter(file: Buffer): string {
+interface Layout {
+  delimiter: string;
+  headerLine: number;
+  header: Header;
+}
+
+/** Reads each of the first lines as a header, once per delimiter. */
+function listLayoutCandidates(file: Buffer): Layout[] {
+  const candidates: Layout[] = [];
+  for (const delimiter of DELIMITERS) {
+    parseSync(file.subarray(0, HEADER_SEARCH_BYTES), {
+      ...CSV_OPTIONS,
+      delimiter,
+      to_line: HEADER_SEARCH_LINE_COUNT,
+      skip_records_with_error: true,
+      on_record: (record, { lines }) => {
+        candidates.push({ delimiter, headerLine: lines, header: parseHeader(record) });
+        return null;
+      },
+    });
+  }
+  return candidates;
+}
+
+/** Finds the first header with all required columns, or throws an error that names a missing one. */
+export function detectLayout(file: Buffer): Layout {
   if (!isUtf8(file)) {
     throw createFileError(
       'The body is not valid UTF-8',
       'This file is not saved as CSV UTF-8. Open it in a spreadsheet, save it as “CSV UTF-8” and try again.',
     );
   }
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    parseSync(file.subarray(0, CHUNK_BYTES), {
-      ...CSV_OPTIONS,
-      delimiter,
-      to_line: HEADER_SEARCH_LINE_COUNT,
-      skip_records_with_error: true,
-    }).map((record) => ({ delimiter, header: parseHeader(record) })),
-  );
-  const best = maxBy(candidates, ({ header }) => compact(header).length);
-  if (best === undefined) {
+  const candidates = listLayoutCandidates(file);
+  const layout =
+    candidates.find(({ header }) => findMissingColumn(header) === undefined) ??
+    maxBy(candidates, ({ header }) => compact(header).length);
+  if (layout === undefined) {
     throw createFileError('The body has no CSV record', 'This file is empty. Export it again.');
   }
-  const missingColumn = findMissingColumn(best.header);
+  const missingColumn = findMissingColumn(layout.header);
   if (missingColumn !== undefined) {
     throw createFileError(
       `Missing column: ${missingColumn}`,
       `This file has no ${missingColumn} column. Check the column names above your readings.`,
     );
   }
-  return best.delimiter;
+  return layout;
 }
 
 async function* splitIntoChunks(file: Buffer) {
@@ -80,9 +100,10 @@ async function* splitIntoChunks(file: Buffer) {
 
 async function* readRecords(
   file: Buffer,
-  delimiter: string,
+  { delimiter, headerLine }: Layout,
 ): AsyncGenerator<{ record: string[]; info: Info }> {
-  const parser = parse({ ...CSV_OPTIONS, delimiter, info: true });
+  // csv-parse is several times slower on records whose length differs from the first, such as a title.
+  const parser = parse({ ...CSV_OPTIONS, delimiter, from_line: headerLine, info: true });
   try {
     yield* Readable.from(splitIntoChunks(file)).pipe(parser);
   } catch (error) {
@@ -90,7 +111,7 @@ async function* readRecords(
       throw error;
     }
     // `info.lines` is the end of the file when a quote is never closed.
-    const rowNumber = parser.info.records + parser.info.empty_lines + 1;
+    const rowNumber = headerLine + parser.info.records + parser.info.empty_lines;
     throw createFileError(
       `${error.code} in row ${rowNumber}`,
       `Row ${rowNumber} cannot be read. Check its quotation marks, or export the file again.`,
@@ -114,9 +135,9 @@ function containsDigit(text = ''): boolean {
 }
 
 /** Yields the data rows of each table of readings. Titles and other tables are left out. */
-export async function* readRows(file: Buffer, delimiter: string): AsyncGenerator<Row> {
+export async function* readRows(file: Buffer, layout: Layout): AsyncGenerator<Row> {
   let header: Header = [];
-  for await (const { record, info } of readRecords(file, delimiter)) {
+  for await (const { record, info } of readRecords(file, layout)) {
     const cells = getCells(record, header);
     if (!containsDigit(cells.date ?? cells.time) && hasTimestampColumn(parseHeader(record))) {
       header = parseHeader(record);

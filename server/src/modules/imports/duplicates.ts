@@ -1,41 +1,49 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, gt, sql } from 'drizzle-orm';
-import type { Executor } from '../../db/client.js';
-import { convertFromMgdl, type GlucoseUnits } from '../../reading-rules/units.js';
-import { readings, type Reading } from '../readings/tables.js';
+import { sql } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.js';
+import { convertToMgdl, type GlucoseUnits } from '../../reading-rules/units.js';
+import { readings } from '../readings/tables.js';
 import type { ParsedReading } from './row-readings.js';
-
-const PAGE_SIZE = 2000;
 
 /**
  * Readings with the same local minute and values have the same key. Glucose is compared as displayed
  * in the file's `units`, since another app exports a meter's 134 mg/dL as 7.4 mmol/L (133.3 mg/dL).
  */
-export function getDuplicateKey(reading: ParsedReading, units: GlucoseUnits | null): string {
-  const { measured_at, utc_offset_minutes, glucose_mgdl, systolic, diastolic, pulse } = reading;
-  const localMinute = Math.floor(measured_at.getTime() / millisecondsInMinute) + utc_offset_minutes;
-  const glucose = glucose_mgdl && convertFromMgdl(glucose_mgdl, units ?? 'mgdl');
-  return [localMinute, glucose, systolic, diastolic, pulse].join();
+function buildKeyExpression(units: GlucoseUnits | null) {
+  const glucoseStepMgdl = units === 'mmol' ? convertToMgdl(0.1, units) : 1;
+  return sql`array[
+    floor(extract(epoch from measured_at) / 60) + utc_offset_minutes,
+    round(glucose_mgdl / ${glucoseStepMgdl}), systolic, diastolic, pulse
+  ]::integer[]`;
 }
 
-export async function loadDuplicateKeys(
-  db: Executor,
+/**
+ * Returns a function that removes from a batch the readings that the owner has or that it has seen
+ * before. The keys are in a temporary table, since a 20 MB file has over 600,000 of them.
+ */
+export async function createDuplicateFilter(
+  tx: Transaction,
   ownerId: string,
   units: GlucoseUnits | null,
-): Promise<Set<string>> {
-  const { id, owner_id, measured_at } = readings;
-  const keys = new Set<string>();
-  let page: Reading[] = [];
-  do {
-    const last = page.at(-1);
-    const cursorCondition = last && gt(sql`(${measured_at}, ${id})`, [last.measured_at, last.id]);
-    page = await db
-      .select()
-      .from(readings)
-      .where(and(eq(owner_id, ownerId), cursorCondition))
-      .orderBy(measured_at, id)
-      .limit(PAGE_SIZE);
-    page.forEach((reading) => keys.add(getDuplicateKey(reading, units)));
-  } while (page.length === PAGE_SIZE);
-  return keys;
+) {
+  const key = buildKeyExpression(units);
+  await tx.execute(
+    sql`create temporary table known_keys (key integer[] primary key) on commit drop`,
+  );
+  await tx.execute(sql`
+    insert into known_keys
+    select distinct ${key} from ${readings} where ${readings.owner_id} = ${ownerId}`);
+
+  return async (batch: ParsedReading[]): Promise<ParsedReading[]> => {
+    const { rows } = await tx.execute<{ index: number }>(sql`
+      with candidates as (
+        select ${key} as key, min(ordinality)::integer - 1 as index
+        from json_populate_recordset(null::${readings}, ${JSON.stringify(batch)}) with ordinality
+        group by key
+      ), new_keys as (
+        insert into known_keys select key from candidates on conflict do nothing returning key
+      )
+      select index from candidates join new_keys using (key)`);
+    const newIndexes = new Set(rows.map((row) => row.index));
+    return batch.filter((_reading, index) => newIndexes.has(index));
+  };
 }

@@ -77,6 +77,11 @@ describe('file structure', () => {
     ['dates without times', 'Date,SYS,DIA\n2025-03-14,120,80', 'no readable Time column'],
     ['an unsupported unit', 'Date,Glucose (g/L)\n2025-03-14 07:30,1.2', 'no Glucose'],
     ['an unclosed quote', `${header}\n${row}\n2025-03-15 07:30,7.4,"a\n${row}`, 'Row 3'],
+    [
+      'an unclosed quote below a title',
+      `Diary\n\n${header}\n2025-03-15 07:30,7.4,"a\n${row}`,
+      'Row 4',
+    ],
     ['Latin-1 encoding', Buffer.from(`${header}\n${row}`, 'latin1'), 'CSV UTF-8'],
     ['UTF-16 encoding', Buffer.from(`\uFEFF${header}\n${row}`, 'utf16le'), 'CSV UTF-8'],
   ])('rejects a file with %s', async (_name, csv, message) => {

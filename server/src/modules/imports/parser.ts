@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/errors.js';
 import type { GlucoseUnits } from '../../reading-rules/units.js';
-import { detectDelimiter, readRows, type Cells, type Row } from './csv-rows.js';
+import { detectLayout, readRows, type Cells, type Row } from './csv-rows.js';
 import { createFileError, quoteCell } from './errors.js';
 import { getDeclaredUnits, parseRow, type ParsedRow } from './row-readings.js';
 import {
@@ -107,15 +107,15 @@ export async function parseFile(
   options: ParseOptions,
   now: Date,
 ): Promise<ParsedFile> {
-  const delimiter = detectDelimiter(file);
-  const scan = await scanRows(readRows(file, delimiter));
+  const layout = detectLayout(file);
+  const scan = await scanRows(readRows(file, layout));
   assertTimestamps(scan);
   const dateOrder = resolveDateOrder(scan, options);
   const units = resolveUnits(scan, options);
   const parseTimestamp = createTimestampParser(dateOrder, options.time_zone, now);
 
   async function* parseRows() {
-    for await (const row of readRows(file, delimiter)) {
+    for await (const row of readRows(file, layout)) {
       const rowUnits = getDeclaredUnits(row.cells) ?? units ?? 'mgdl';
       yield parseRow(row, parseTimestamp(row.cells), rowUnits, now);
     }

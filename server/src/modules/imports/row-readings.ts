@@ -23,14 +23,6 @@ export interface ParsedRow {
   skipReason?: string;
 }
 
-const NULL_VALUES = {
-  glucose_mgdl: null,
-  meal_context: null,
-  systolic: null,
-  diastolic: null,
-  pulse: null,
-};
-
 // The first match wins: a reading tagged both fasting and before the meal is a fasting one.
 const MEAL_CONTEXT_ALIASES: [MealContext, string[]][] = [
   ['fasting', ['fasting', 'nüchtern']],
@@ -69,10 +61,12 @@ function parseGlucose(cells: Cells, units: GlucoseUnits) {
     return [];
   }
   const values: Values = {
-    ...NULL_VALUES,
     kind: 'glucose',
     glucose_mgdl: convertToMgdl(parseDecimal(text) ?? NaN, units),
     meal_context: parseMealContext(cells.meal_context),
+    systolic: null,
+    diastolic: null,
+    pulse: null,
   };
   return [{ text, values }];
 }
@@ -86,8 +80,9 @@ function parseBloodPressure(cells: Cells) {
     return [];
   }
   const values: Values = {
-    ...NULL_VALUES,
     kind: 'bp',
+    glucose_mgdl: null,
+    meal_context: null,
     systolic: parseNumber(systolic),
     diastolic: parseNumber(diastolic),
     pulse: parseNumber(cells.pulse),

@@ -1,55 +1,56 @@
 import { randomUUID } from 'node:crypto';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Executor } from '../../db/client.js';
+import type { Transaction } from '../../db/client.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
 import { idSchema, instantInputSchema } from '../../http/schemas.js';
 import { insertReadings, type NewReading } from '../readings/insert.js';
 import { lockUser } from '../users/lock.js';
-import { getDuplicateKey, loadDuplicateKeys } from './duplicates.js';
+import { createDuplicateFilter } from './duplicates.js';
 import { parseFile, type ParsedFile } from './parser.js';
 import { addCreatedReading, addSkippedRow, createEmptyResult } from './result.js';
 import type { ParsedReading } from './row-readings.js';
 import type { ImportQuery, ImportResult } from './schemas.js';
 import { imports } from './tables.js';
 
-const INSERT_BATCH_SIZE = 1000;
+const BATCH_SIZE = 250;
 const PAGE_SIZE = 20;
 
 const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
+/** Yields the readings of `file` in batches, and adds its skipped rows to `result`. */
+async function* readBatches(file: ParsedFile, result: ImportResult) {
+  let batch: ParsedReading[] = [];
+  for await (const { line, readings, skipReason } of file.rows) {
+    if (skipReason !== undefined) {
+      addSkippedRow(result, line, skipReason);
+    }
+    batch.push(...readings);
+    if (batch.length >= BATCH_SIZE) {
+      yield batch;
+      batch = [];
+    }
+  }
+  yield batch;
+}
+
 /** Counts the rows of `file` and passes the readings that the owner lacks to `saveBatch`. */
-async function processRows(
-  db: Executor,
+async function processFile(
+  tx: Transaction,
   ownerId: string,
   file: ParsedFile,
   saveBatch?: (batch: ParsedReading[]) => Promise<unknown>,
 ): Promise<ImportResult> {
   const result = createEmptyResult(file.units);
-  const knownKeys = await loadDuplicateKeys(db, ownerId, file.units);
-  const batch: ParsedReading[] = [];
-  for await (const { line, readings, skipReason } of file.rows) {
-    if (skipReason !== undefined) {
-      addSkippedRow(result, line, skipReason);
-    }
-    for (const reading of readings) {
-      const key = getDuplicateKey(reading, file.units);
-      if (knownKeys.has(key)) {
-        result.duplicate_count += 1;
-      } else {
-        knownKeys.add(key);
-        addCreatedReading(result, reading);
-        batch.push(reading);
-      }
-    }
-    if (batch.length >= INSERT_BATCH_SIZE) {
-      await saveBatch?.(batch);
-      batch.length = 0;
-    }
+  const removeDuplicates = await createDuplicateFilter(tx, ownerId, file.units);
+  for await (const batch of readBatches(file, result)) {
+    const newReadings = await removeDuplicates(batch);
+    result.duplicate_count += batch.length - newReadings.length;
+    newReadings.forEach((reading) => addCreatedReading(result, reading));
+    await saveBatch?.(newReadings);
   }
-  await saveBatch?.(batch);
   return result;
 }
 
@@ -64,7 +65,7 @@ export async function importReadings(
 ): Promise<ImportResult> {
   const file = await parseFile(csv, query, now);
   if (query.dry_run) {
-    return processRows(db, user.id, file);
+    return db.transaction((tx) => processFile(tx, user.id, file));
   }
   return db.transaction(async (tx) => {
     // Serializes imports per owner, so concurrent requests cannot both create a reading.
@@ -73,7 +74,7 @@ export async function importReadings(
     await tx
       .insert(imports)
       .values({ id, owner_id: user.id, file_name: query.file_name, created_at: now });
-    const result = await processRows(tx, user.id, file, (batch) => {
+    const result = await processFile(tx, user.id, file, (batch) => {
       const newReadings = batch.map((reading) => buildNewReading(reading, id));
       return insertReadings(tx, user.id, newReadings, now);
     });
