@@ -42,6 +42,12 @@ module.exports = defineConfig(
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // React Navigation takes its route types by declaration merging.
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       // React Native ignores the value that an event handler returns.
       '@typescript-eslint/no-misused-promises': [
         'error',
@@ -67,6 +73,11 @@ module.exports = defineConfig(
   },
   // jest.mock factories are hoisted above the imports, so they load modules with require.
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright requires an object pattern as the first parameter of a fixture.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports(['index.ts'], []),
   restrictImports(['App.tsx', 'src/**'], ENTRY_ONLY),
   restrictImports(['src/{screens,navigation}/**'], [...ENTRY_ONLY, HTTP_MODULES]),

@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   '@reduxjs',
   'immer',
+  'uuid',
 ];
 
 function createProject(platform) {

@@ -1,0 +1,40 @@
+export const auth = {
+  appName: 'Wellnear',
+  tagline: 'Doctors nearby. Your health at home.',
+  benefits: {
+    booking: 'Book a visit with one tap',
+    devices: 'Sync your glucose and pressure meters',
+    sharing: 'Keep family and doctors up to date',
+  },
+  title: 'Sign in or create an account',
+  explanation: 'We’ll e-mail you a 6-digit code. No password to remember.',
+  email: 'E-mail',
+  emailPlaceholder: 'name@example.com',
+  emailRequired: 'Enter your e-mail address',
+  sendCode: 'Send code',
+  signingIn: 'Signing you in…',
+  code: {
+    title: 'Check your e-mail',
+    sentTo: 'Enter the 6-digit code we sent to',
+    label: '6-digit code',
+    help: 'You can also tap the button in the e-mail. Nothing there? Look in your spam.',
+    resend: 'Send a new code',
+    resendIn_one: 'New code available in {{count}} second',
+    resendIn_other: 'New code available in {{count}} seconds',
+    resent: 'We sent you a new code',
+  },
+  role: {
+    title: 'Welcome to Wellnear',
+    question: 'Which of these describes you?',
+    patient: {
+      title: 'Patient or family member',
+      description: 'Book visits, keep your readings, or follow someone you care for.',
+    },
+    doctor: {
+      title: 'Doctor or health expert',
+      description: 'Offer visits and see the readings your patients share.',
+    },
+    signedInAs: 'Signed in as {{email}}',
+    useAnotherEmail: 'Use another e-mail',
+  },
+} as const;

@@ -1,0 +1,22 @@
+export const doctor = {
+  title: 'Doctor profile',
+  new: 'New',
+  verified: 'Verified',
+  unverified: {
+    title: 'We’re verifying your profile',
+    message: 'Patients can find and book you once that’s done. You can already set your hours.',
+  },
+  feePerVisit: '{{fee}} a visit',
+  about: 'About',
+  clinic: 'Clinic',
+  openInMaps: 'Open in Maps',
+  noMapsApp: 'This phone has no maps app.',
+  reviews: 'Reviews',
+  noReviews: 'No reviews yet. Patients can leave one after a visit.',
+  reviewCount_one: '{{count}} review',
+  reviewCount_other: '{{count}} reviews',
+  rating_one: 'Rated {{average}} from {{count}} review',
+  rating_other: 'Rated {{average}} from {{count}} reviews',
+  starsOutOfFive: '{{stars}} out of 5 stars',
+  histogramBar: '{{stars}}-star reviews: {{count}}',
+} as const;

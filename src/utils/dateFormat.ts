@@ -1,0 +1,79 @@
+import { t } from 'i18next';
+import { phoneCalendar, phoneLocale } from './locale';
+import {
+  countDaysFromToday,
+  differsFromPhoneTime,
+  getLocalDate,
+  getWallClock,
+  type Instant,
+  type LocalDate,
+  type TimeZone,
+} from './localTime';
+
+// Every format works in UTC on a wall-clock Date, so one instance serves all time zones.
+// Constructing an Intl format is slow on Hermes.
+function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(phoneLocale.languageTag, { ...options, timeZone: 'UTC' });
+}
+
+const TIME_FORMAT = createFormat({
+  hour: 'numeric',
+  minute: '2-digit',
+  hourCycle: phoneCalendar.uses24hourClock ? 'h23' : undefined,
+});
+
+const DATE_FORMATS = {
+  /** Mon */
+  weekday: createFormat({ weekday: 'short' }),
+  /** 11 */
+  day: createFormat({ day: 'numeric' }),
+  /** Jan */
+  month: createFormat({ month: 'short' }),
+  /** Mon, Jan 11 */
+  weekdayMonthDay: createFormat({ weekday: 'short', month: 'short', day: 'numeric' }),
+  /** Jan 11, 2027 */
+  monthDayYear: createFormat({ month: 'short', day: 'numeric', year: 'numeric' }),
+  /** Monday, January 11 */
+  long: createFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
+};
+
+export function formatDate(date: LocalDate, style: keyof typeof DATE_FORMATS): string {
+  return DATE_FORMATS[style].format(new Date(date));
+}
+
+/** Returns "Today", "Tomorrow", "Yesterday", "Mon, Jan 11", or in another year "Jan 11, 2024". */
+export function formatRelativeDate(date: LocalDate, timeZone?: TimeZone): string {
+  switch (countDaysFromToday(date, timeZone)) {
+    case -1:
+      return t('common.yesterday');
+    case 0:
+      return t('common.today');
+    case 1:
+      return t('common.tomorrow');
+    default: {
+      const isThisYear = date.slice(0, 4) === getLocalDate(Date.now(), timeZone).slice(0, 4);
+      return formatDate(date, isThisYear ? 'weekdayMonthDay' : 'monthDayYear');
+    }
+  }
+}
+
+export function formatTime(instant: Instant, timeZone?: TimeZone): string {
+  return TIME_FORMAT.format(getWallClock(instant, timeZone));
+}
+
+/** Returns text such as "Today, 3:30 PM". */
+export function formatDateTime(instant: Instant, timeZone?: TimeZone): string {
+  const date = formatRelativeDate(getLocalDate(instant, timeZone), timeZone);
+  return `${date}, ${formatTime(instant, timeZone)}`;
+}
+
+/** Turns "America/New_York" into "New York time". */
+export function formatTimeZone(timeZone: string): string {
+  return t('common.timeZone', { city: timeZone.replace(/.*\//, '').replaceAll('_', ' ') });
+}
+
+/** Like `formatDateTime`, and names the clinic's time zone when the phone's differs. */
+export function formatClinicDateTime(instant: Instant, timeZone: string): string {
+  const text = formatDateTime(instant, timeZone);
+  return differsFromPhoneTime(instant, timeZone) ? `${text} (${formatTimeZone(timeZone)})` : text;
+}

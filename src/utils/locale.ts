@@ -1,0 +1,4 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+export const [phoneLocale] = getLocales();
+export const [phoneCalendar] = getCalendars();
