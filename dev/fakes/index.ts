@@ -1,0 +1,18 @@
+import type { Adapters } from '../../src/adapters';
+import { nativeLocation } from '../../src/adapters/native/location';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeMapView } from './FakeMapView';
+import { fakePhotoPicker } from './photoPicker';
+import { fakeSecureStorage } from './secureStorage';
+
+/** Adapters for the browser preview. `parameters` selects the simulated state of the phone. */
+export function createPreviewAdapters(parameters: URLSearchParams): Adapters {
+  return {
+    secureStorage: fakeSecureStorage,
+    location: nativeLocation,
+    photoPicker: fakePhotoPicker,
+    openSystemSettings: () => Promise.resolve(alert('On a phone, this opens the system settings.')),
+    MapView: FakeMapView,
+    DateTimePicker: FakeDateTimePicker,
+  };
+}

@@ -1,0 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { SecureStorage } from '../../src/adapters/secureStorage';
+
+export const fakeSecureStorage: SecureStorage = {
+  getItem: (key) => AsyncStorage.getItem(`secure/${key}`),
+  setItem: (key, value) => AsyncStorage.setItem(`secure/${key}`, value),
+  removeItem: (key) => AsyncStorage.removeItem(`secure/${key}`),
+};

@@ -1,0 +1,26 @@
+import type { ErrorBody, ErrorCode } from './schema.generated';
+
+/** The server's codes, plus two for a request that received no response. */
+export type FailureCode = ErrorCode | 'offline' | 'timeout';
+
+interface ApiErrorDetails {
+  status?: number;
+  fieldErrors?: ErrorBody['field_errors'];
+}
+
+export class ApiError extends Error {
+  readonly code: FailureCode;
+  readonly status?: number;
+  readonly fieldErrors: NonNullable<ErrorBody['field_errors']>;
+
+  constructor(code: FailureCode, message: string, details: ApiErrorDetails = {}) {
+    super(message);
+    this.code = code;
+    this.status = details.status;
+    this.fieldErrors = details.fieldErrors ?? {};
+  }
+}
+
+export function getFailureCode(error: unknown): FailureCode {
+  return error instanceof ApiError ? error.code : 'internal_error';
+}

@@ -1,0 +1,83 @@
+import axios, { AxiosError, isAxiosError } from 'axios';
+import { ApiError } from './ApiError';
+import type { ErrorBody } from './schema.generated';
+import type { Method, PathFor, RequestInput, ResponseBody } from './types';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+interface SessionSource {
+  getToken: () => string | undefined;
+  onTokenRejected: () => void;
+}
+
+interface RequestOptions {
+  path?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+  signal?: AbortSignal;
+  /** Replaces the token of the current session. */
+  token?: string;
+}
+
+export const apiClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+let sessionSource: SessionSource | undefined;
+
+export function configureApiClient(apiUrl: string, source: SessionSource): void {
+  apiClient.defaults.baseURL = apiUrl;
+  sessionSource = source;
+}
+
+/** Resolves a server-relative URL, such as a `photo_url`. */
+export function getAbsoluteUrl(url: string): string {
+  return apiClient.getUri({ url });
+}
+
+/** Calls an operation of openapi.json. Rejects with an ApiError. */
+export async function sendRequest<M extends Method, P extends PathFor<M>>(
+  method: M,
+  pathTemplate: P,
+  options: RequestInput<M, P> & RequestOptions,
+): Promise<ResponseBody<M, P>> {
+  const { path, query, body, signal, token = sessionSource?.getToken() }: RequestOptions = options;
+  try {
+    const response = await apiClient.request<ResponseBody<M, P>>({
+      method,
+      url: pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
+        encodeURIComponent(path?.[name] ?? ''),
+      ),
+      params: query,
+      data: body,
+      headers: { Authorization: token && `Bearer ${token}` },
+      signal,
+    });
+    return response.data;
+  } catch (error) {
+    if (!isAxiosError<Partial<ErrorBody>>(error)) {
+      throw error;
+    }
+    // A late response to an earlier session's request must not end the current session.
+    if (
+      error.response?.status === 401 &&
+      token !== undefined &&
+      token === sessionSource?.getToken()
+    ) {
+      sessionSource.onTokenRejected();
+    }
+    throw convertToApiError(error);
+  }
+}
+
+function convertToApiError({ code, message, response }: AxiosError<Partial<ErrorBody>>): ApiError {
+  if (response === undefined) {
+    return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline', message);
+  }
+  // The error page of a proxy has no `code`.
+  return new ApiError(response.data.code ?? 'internal_error', response.data.message ?? message, {
+    status: response.status,
+    fieldErrors: response.data.field_errors,
+  });
+}

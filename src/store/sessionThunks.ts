@@ -1,0 +1,88 @@
+import { t } from 'i18next';
+import type { AppThunk } from '.';
+import { getFailureCode } from '../services/ApiError';
+import { createSession, deleteSession } from '../services/auth';
+import type { Credentials, User } from '../services/schema.generated';
+import { readStoredValue, removeStoredValue, writeStoredValue } from '../utils/storage';
+import { showToast } from '../utils/toast';
+import { sessionEnded, sessionStarted, userUpdated } from './sessionSlice';
+
+export const TOKEN_KEY = 'session-token';
+/** Holds the token of a session that ended on the phone but not yet on the server. */
+const ENDED_TOKEN_KEY = 'ended-session-token';
+/** The user is stored too, so that the app opens signed in while offline. */
+export const USER_KEY = 'session-user';
+
+export function restoreSession(): AppThunk {
+  return async (dispatch, _getState, { adapters }) => {
+    void dispatch(revokeEndedSession());
+    const token = await adapters.secureStorage.getItem(TOKEN_KEY);
+    const user = await readStoredValue<User>(USER_KEY);
+    // The iOS keychain outlives an uninstall, so a token can exist without a user.
+    if (token !== null && user !== undefined) {
+      dispatch(sessionStarted({ token, user }));
+    }
+  };
+}
+
+export function signIn(credentials: Credentials): AppThunk {
+  return async (dispatch, _getState, { adapters }) => {
+    const session = await createSession(credentials);
+    await adapters.secureStorage.setItem(TOKEN_KEY, session.token);
+    await writeStoredValue(USER_KEY, session.user);
+    dispatch(sessionStarted(session));
+  };
+}
+
+export function saveUser(user: User): AppThunk {
+  return async (dispatch, getState) => {
+    // A response can arrive after its user signed out.
+    if (getState().session.current?.user.id === user.id) {
+      dispatch(userUpdated(user));
+      await writeStoredValue(USER_KEY, user);
+    }
+  };
+}
+
+function endSession(): AppThunk {
+  return async (dispatch, _getState, { adapters, queryClient }) => {
+    dispatch(sessionEnded());
+    queryClient.clear();
+    await Promise.all([adapters.secureStorage.removeItem(TOKEN_KEY), removeStoredValue(USER_KEY)]);
+  };
+}
+
+export function expireSession(): AppThunk {
+  return async (dispatch) => {
+    showToast({ tone: 'info', title: t('errors.unauthenticated') });
+    await dispatch(endSession());
+  };
+}
+
+export function signOut(): AppThunk {
+  return async (dispatch, getState, { adapters }) => {
+    const token = getState().session.current?.token;
+    if (token !== undefined) {
+      await adapters.secureStorage.setItem(ENDED_TOKEN_KEY, token);
+      await dispatch(endSession());
+      await dispatch(revokeEndedSession());
+    }
+  };
+}
+
+/** After an offline sign-out, the token stays stored and the next launch repeats the request. */
+function revokeEndedSession(): AppThunk {
+  return async (_dispatch, _getState, { adapters }) => {
+    const token = await adapters.secureStorage.getItem(ENDED_TOKEN_KEY);
+    if (token === null) {
+      return;
+    }
+    const isRevoked = await deleteSession(token).then(
+      () => true,
+      (error: unknown) => getFailureCode(error) === 'unauthenticated',
+    );
+    if (isRevoked) {
+      await adapters.secureStorage.removeItem(ENDED_TOKEN_KEY);
+    }
+  };
+}

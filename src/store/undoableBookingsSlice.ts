@@ -1,0 +1,22 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Appointment } from '../services/schema.generated';
+import { sessionEnded } from './sessionSlice';
+
+const initialState: Appointment[] = [];
+
+/** The appointments whose Undo bar is showing. */
+export const undoableBookingsSlice = createSlice({
+  name: 'undoableBookings',
+  initialState,
+  reducers: {
+    undoOffered: (state, { payload }: PayloadAction<Appointment>) => [
+      ...state.filter(({ id }) => id !== payload.id),
+      payload,
+    ],
+    undoClosed: (state, { payload }: PayloadAction<Appointment>) =>
+      state.filter(({ id }) => id !== payload.id),
+  },
+  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+});
+
+export const { undoOffered, undoClosed } = undoableBookingsSlice.actions;
