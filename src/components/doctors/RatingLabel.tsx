@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { ColorName } from '../../constants/theme';
+import type { DoctorSummary } from '../../services/schema.generated';
+import { formatNumber } from '../../utils/numberFormat';
+import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Row';
+import { Text } from '../common/Text';
+
+export function RatingLabel({ doctor, color }: { doctor: DoctorSummary; color?: ColorName }) {
+  const { t } = useTranslation();
+
+  if (doctor.rating_avg === null) {
+    return <Badge label={t('doctor.new')} tone="success" />;
+  }
+  const average = formatNumber(doctor.rating_avg, 1);
+  return (
+    <Row
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={t('doctor.rating', { average, count: doctor.rating_count })}
+    >
+      <Icon name="star" size={15} color="star" />
+      <Text variant="label" color={color}>
+        {average}
+      </Text>
+      <Text variant="caption" color={color ?? 'secondaryText'}>
+        ({formatNumber(doctor.rating_count)})
+      </Text>
+    </Row>
+  );
+}

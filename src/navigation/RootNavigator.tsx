@@ -1,0 +1,17 @@
+import { useOptionalUser } from '../hooks/session';
+import { useLoginLink } from '../hooks/useLoginLink';
+import { LoginLinkScreen } from '../screens/auth/LoginLinkScreen';
+import { AuthNavigator } from './AuthNavigator';
+import { MainNavigator } from './MainNavigator';
+import { SetupNavigator } from './SetupNavigator';
+
+export function RootNavigator() {
+  const user = useOptionalUser();
+  const isVerifyingLink = useLoginLink();
+
+  if (user === undefined) {
+    return isVerifyingLink ? <LoginLinkScreen /> : <AuthNavigator />;
+  }
+  const hasProfile = user.role === 'patient' || user.doctor_profile !== null;
+  return hasProfile ? <MainNavigator /> : <SetupNavigator />;
+}

@@ -1,0 +1,17 @@
+import { useCurrentUser } from '../../hooks/session';
+import { PatientListScreen } from '../../screens/doctor/PatientListScreen';
+import { HealthScreen } from '../../screens/patient/HealthScreen';
+import { Stack, STACK_OPTIONS } from '../Stack';
+
+export function HealthStack() {
+  const isDoctor = useCurrentUser().role === 'doctor';
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {isDoctor ? (
+        <Stack.Screen name="PatientList" component={PatientListScreen} />
+      ) : (
+        <Stack.Screen name="Health" component={HealthScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,17 @@
+import { useCurrentUser } from '../../hooks/session';
+import { ScheduleScreen } from '../../screens/doctor/ScheduleScreen';
+import { VisitsScreen } from '../../screens/patient/VisitsScreen';
+import { Stack, STACK_OPTIONS } from '../Stack';
+
+export function VisitsStack() {
+  const isDoctor = useCurrentUser().role === 'doctor';
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {isDoctor ? (
+        <Stack.Screen name="Schedule" component={ScheduleScreen} />
+      ) : (
+        <Stack.Screen name="Visits" component={VisitsScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import { TabHeader } from '../../components/common/TabHeader';
+
+export function PatientListScreen() {
+  return <TabHeader title="PatientList" overline="" />;
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { AccountHeader } from '../../components/account/AccountHeader';
+import { SignOutButton } from '../../components/account/SignOutButton';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { VerificationBanner } from '../../components/doctors/VerificationBanner';
+import { useAccountRefresh } from '../../hooks/account';
+import { useCurrentUser } from '../../hooks/session';
+import type { ScreenProps } from '../../navigation/types';
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const accountQuery = useAccountRefresh();
+  const isPatient = user.role === 'patient';
+
+  return (
+    <Screen header={<AccountHeader user={user} />}>
+      <ScrollContent onRefresh={accountQuery.refetch}>
+        {user.doctor_profile?.verified === false && <VerificationBanner />}
+        <ListGroup title={t('account.profile')}>
+          <ListRow
+            icon="create-outline"
+            title={t('account.editProfile')}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+          {!isPatient && (
+            <ListRow
+              icon="eye-outline"
+              title={t('search.ownProfile')}
+              onPress={() => navigation.navigate('DoctorProfile', { doctorId: user.id })}
+            />
+          )}
+        </ListGroup>
+        <SignOutButton />
+      </ScrollContent>
+    </Screen>
+  );
+}
