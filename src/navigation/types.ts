@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Reading, ReadingKind } from '../services/schema.generated';
 import type { LocalDate } from '../utils/localTime';
 
 export type TabParams = {
@@ -20,9 +21,23 @@ export type ScreenParams = {
   DoctorSearch: undefined;
   DoctorProfile: { doctorId: string; date?: LocalDate; distanceKm?: number };
   Health: undefined;
+  /** Without `patientId`, these two show the signed-in user's own readings. */
+  ReadingHistory: { kind?: ReadingKind; patientId?: string } | undefined;
+  ReadingDetail: { readingId: string; patientId?: string };
+  /** Edits `reading`, or adds a reading of `kind`. */
+  ReadingForm: { kind?: ReadingKind; reading?: Reading } | undefined;
+  Devices: { startSync?: boolean } | undefined;
   PatientList: undefined;
   Visits: undefined;
   Schedule: undefined;
+  VisitDetail: { appointmentId: string };
+  Reschedule: { appointmentId: string; doctorId: string };
+  RateVisit: { appointmentId: string };
+  Availability: undefined;
+  AddSlots: { date?: LocalDate } | undefined;
+  AddAbsence: { date?: LocalDate } | undefined;
+  Notifications: undefined;
+  NotificationSettings: undefined;
   Account: undefined;
   EditProfile: undefined;
 };

@@ -4,9 +4,13 @@ import { booking } from './booking';
 import { common } from './common';
 import { doctor } from './doctor';
 import { errors } from './errors';
+import { notifications } from './notifications';
 import { profile } from './profile';
+import { readings } from './readings';
+import { schedule } from './schedule';
 import { place, search } from './search';
 import { specialties } from './specialties';
+import { visits } from './visits';
 
 export const en = {
   account,
@@ -15,8 +19,12 @@ export const en = {
   common,
   doctor,
   errors,
+  notifications,
   place,
   profile,
+  readings,
+  schedule,
   search,
   specialties,
+  visits,
 };
