@@ -1,3 +1,4 @@
+import { useSignedOutCleanup } from '../hooks/notifications/localReminders';
 import { useOptionalUser } from '../hooks/session';
 import { useLoginLink } from '../hooks/useLoginLink';
 import { LoginLinkScreen } from '../screens/auth/LoginLinkScreen';
@@ -8,6 +9,7 @@ import { SetupNavigator } from './SetupNavigator';
 export function RootNavigator() {
   const user = useOptionalUser();
   const isVerifyingLink = useLoginLink();
+  useSignedOutCleanup();
 
   if (user === undefined) {
     return isVerifyingLink ? <LoginLinkScreen /> : <AuthNavigator />;

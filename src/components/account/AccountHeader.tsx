@@ -6,6 +6,7 @@ import { Avatar } from '../common/Avatar';
 import { HeaderPanel } from '../common/HeaderPanel';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 export function AccountHeader({ user }: { user: User }) {
   return (
@@ -20,12 +21,13 @@ export function AccountHeader({ user }: { user: User }) {
             {user.email}
           </Text>
         </View>
+        <NotificationBell />
       </Row>
     </HeaderPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.xs },
+  row: { padding: spacing.xs, paddingRight: 0 },
   texts: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { HeaderPanel } from './HeaderPanel';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -11,7 +12,7 @@ interface TabHeaderProps {
   title: string;
   /** A line above the title: text, or a control such as the place button. */
   overline: ReactNode;
-  /** IconButtons at the trailing edge. */
+  /** IconButtons before the notification bell. */
   actions?: ReactNode;
   /** A SearchField that overlaps the lower edge. */
   searchField?: ReactNode;
@@ -36,6 +37,7 @@ export function TabHeader({ title, overline, actions, searchField }: TabHeaderPr
             </Text>
           </View>
           {actions}
+          <NotificationBell />
         </Row>
       </HeaderPanel>
       {searchField && <View style={styles.searchField}>{searchField}</View>}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../constants/theme';
+import { useCurrentUser } from '../../hooks/session';
+import type { Notification } from '../../services/schema.generated';
+import { formatDateTime } from '../../utils/dateFormat';
+import { formatNotification } from '../../utils/notificationFormat';
+import type { IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { Row } from '../common/Row';
+import { Text } from '../common/Text';
+
+function getAppearance(notification: Notification): { icon: IconName; tone: Tone } {
+  switch (notification.type) {
+    case 'appointment_booked':
+      return { icon: 'calendar', tone: 'success' };
+    case 'appointment_rescheduled':
+      return { icon: 'swap-horizontal', tone: 'warning' };
+    case 'appointment_cancelled':
+      return { icon: 'close-circle', tone: 'danger' };
+    case 'appointment_reminder':
+      return { icon: 'alarm', tone: 'info' };
+    case 'reading_alert':
+      return notification.reading.flag === 'low'
+        ? { icon: 'arrow-down', tone: 'violet' }
+        : { icon: 'warning', tone: 'danger' };
+    case 'reading_summary':
+      return { icon: 'time', tone: 'warning' };
+    case 'invite_accepted':
+      return { icon: 'people', tone: 'success' };
+    default:
+      return { icon: 'notifications', tone: 'info' };
+  }
+}
+
+interface NotificationSummaryProps {
+  notification: Notification;
+  /** Shows beside the title. */
+  trailing: ReactNode;
+}
+
+/** The content that an inbox entry and a notice share. */
+export function NotificationSummary({ notification, trailing }: NotificationSummaryProps) {
+  const { title, message, details = [] } = formatNotification(notification, useCurrentUser());
+
+  return (
+    <>
+      <Row gap="md">
+        <IconTile {...getAppearance(notification)} size={40} />
+        <View style={styles.titles}>
+          <Text variant="item">{title}</Text>
+          <Text variant="caption" color="secondaryText">
+            {formatDateTime(notification.created_at)}
+          </Text>
+        </View>
+        {trailing}
+      </Row>
+      <View style={styles.texts}>
+        <Text>{message}</Text>
+        {details.length > 0 && <Text color="secondaryText">{details.join('\n')}</Text>}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1 },
+  texts: { gap: 2 },
+});

@@ -1,0 +1,37 @@
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { Animated, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, shadows, spacing } from '../../constants/theme';
+
+const SLIDE_DISTANCE = 120;
+
+/** Slides a Card in over the header. The rest of the screen stays usable. */
+export function TopOverlay({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(-SLIDE_DISTANCE));
+
+  useEffect(() => {
+    Animated.timing(translateY, { toValue: 0, duration: 220, useNativeDriver: true }).start();
+  }, [translateY]);
+
+  return (
+    <Animated.View
+      style={[styles.overlay, { top: insets.top + spacing.xs, transform: [{ translateY }] }]}
+    >
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    maxHeight: '75%',
+    borderRadius: radius.card,
+    boxShadow: shadows.floating,
+  },
+});

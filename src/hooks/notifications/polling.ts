@@ -1,0 +1,46 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import type { NotificationPage } from '../../services/schema.generated';
+import { readingKeys } from '../../store/readingCache';
+import { useInvalidateAppointments } from '../appointments';
+import { latestNotificationsOptions, notificationKeys } from './inbox';
+
+const POLL_INTERVAL_MS = 15_000;
+
+/** Polls while the app is in the foreground, and refetches the data that a new notification concerns. */
+export function useNotificationPolling(): void {
+  const { notifications } = useAdapters();
+  const queryClient = useQueryClient();
+  const invalidateAppointments = useInvalidateAppointments();
+  const { data: latestPage, refetch } = useQuery({
+    ...latestNotificationsOptions,
+    refetchInterval: POLL_INTERVAL_MS,
+    refetchOnWindowFocus: 'always',
+  });
+  const previousPage = useRef(latestPage);
+
+  const invalidateChanges = useEffectEvent((previous: NotificationPage, next: NotificationPage) => {
+    const knownIds = new Set(previous.items.map(({ id }) => id));
+    const newItems = next.items.filter(({ id }) => !knownIds.has(id));
+    void queryClient.invalidateQueries({ queryKey: notificationKeys.inbox });
+    if (newItems.some((item) => 'appointment' in item)) {
+      void invalidateAppointments();
+    }
+    for (const { patient } of newItems.filter((item) => 'patient' in item)) {
+      void queryClient.invalidateQueries({ queryKey: readingKeys.forPatient(patient.id) });
+    }
+  });
+
+  useEffect(() => {
+    if (previousPage.current && latestPage) {
+      invalidateChanges(previousPage.current, latestPage);
+    }
+    previousPage.current = latestPage;
+  }, [latestPage]);
+
+  useEffect(
+    () => notifications.subscribeToDeliveries(() => void refetch()),
+    [notifications, refetch],
+  );
+}
