@@ -28,6 +28,17 @@ export const GROUP_NAMES = groupNameSchema.options;
 const statisticsSchema = z
   .object({
     ...summarySchema.shape,
+    day_count: z.number().describe('Local dates with at least one reading.'),
+    device_reading_count: z.number(),
+    glucose_band_counts: z
+      .object({
+        below_54: z.number(),
+        from_54_to_69: z.number(),
+        from_70_to_180: z.number(),
+        from_181_to_250: z.number(),
+        above_250: z.number(),
+      })
+      .describe('By whole mg/dL, regardless of meal context. All zero for blood pressure.'),
     flag_counts: z.object({
       low: z.number(),
       normal: z.number(),

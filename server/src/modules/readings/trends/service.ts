@@ -15,13 +15,13 @@ const MIN_AXIS_HOURS = 7 * 24;
 const AXIS_STEP = 10;
 
 /** The chart draws these thresholds, so the value axis always includes them. */
-const REFERENCE_VALUES = {
+export const REFERENCE_VALUES = {
   glucose: [FLAG_THRESHOLDS.glucose.low, FLAG_THRESHOLDS.glucose.high],
   bp: [FLAG_THRESHOLDS.diastolic.high, FLAG_THRESHOLDS.systolic.high],
 };
 
 export async function getTrend(context: UserContext, patientId: string, query: TrendQuery) {
-  authorizeReadingKinds(context, patientId, query.kind);
+  await authorizeReadingKinds(context, patientId, query.kind);
   const startsAt = getRangeStart(query.range, context.now);
   const filter = { ownerIds: [patientId], kind: query.kind, startsAt };
   const [{ points, buckets, firstMeasuredAt }, statisticsByOwner] = await Promise.all([
@@ -36,6 +36,8 @@ export async function getTrend(context: UserContext, patientId: string, query: T
   };
   return { points, buckets, axis, statistics };
 }
+
+export type Trend = Awaited<ReturnType<typeof getTrend>>;
 
 async function getSeries({ db, now }: Context, filter: ReadingFilter) {
   const points = await db

@@ -1,9 +1,9 @@
-import { sql } from 'drizzle-orm';
-import { groupBy, mapValues } from 'es-toolkit';
+import { between, countDistinct, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import type { Executor } from '../../../db/client.js';
 import { readings } from '../tables.js';
 import { aggregateReadings, localTime, mergeAggregates, type Aggregate } from './aggregates.js';
-import type { ReadingFilter } from './filter.js';
+import { buildFilterCondition, type ReadingFilter } from './filter.js';
 import { GROUP_NAMES, type GroupName, type Statistics } from './schemas.js';
 
 const GROUP_KEY_BY_KIND = {
@@ -15,8 +15,8 @@ const GROUP_KEY_BY_KIND = {
 };
 
 /**
- * Returns statistics by owner id from one query, omitting owners without a matching reading. The
- * caller checks access.
+ * Returns statistics by owner id, omitting owners without a matching reading. The caller checks
+ * access.
  */
 export async function getStatistics(
   db: Executor,
@@ -24,10 +24,42 @@ export async function getStatistics(
 ): Promise<Record<string, Statistics>> {
   const aggregates = await aggregateReadings(db, filter, GROUP_KEY_BY_KIND[filter.kind]);
   const aggregatesByOwner = groupBy(aggregates, (aggregate) => aggregate.ownerId);
-  return mapValues(aggregatesByOwner, buildStatistics);
+  const statisticsByOwner: Record<string, Statistics> = {};
+  for (const { ownerId, ...counts } of await countReadings(db, filter)) {
+    const ownerAggregates = aggregatesByOwner[ownerId];
+    if (ownerAggregates !== undefined) {
+      statisticsByOwner[ownerId] = { ...summarizeAggregates(ownerAggregates), ...counts };
+    }
+  }
+  return statisticsByOwner;
 }
 
-function buildStatistics(aggregates: Aggregate<GroupName | null>[]): Statistics {
+function countWhere(condition: SQL) {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+}
+
+function countReadings(db: Executor, filter: ReadingFilter) {
+  // Rounds half up like the displayed value; PostgreSQL's round() rounds a double half to even.
+  const glucose = sql`floor(${readings.glucose_mgdl} + 0.5)`;
+  return db
+    .select({
+      ownerId: readings.owner_id,
+      day_count: countDistinct(sql`${localTime}::date`),
+      device_reading_count: countWhere(eq(readings.source, 'device')),
+      glucose_band_counts: {
+        below_54: countWhere(lt(glucose, 54)),
+        from_54_to_69: countWhere(between(glucose, 54, 69)),
+        from_70_to_180: countWhere(between(glucose, 70, 180)),
+        from_181_to_250: countWhere(between(glucose, 181, 250)),
+        above_250: countWhere(gt(glucose, 250)),
+      },
+    })
+    .from(readings)
+    .where(buildFilterCondition(filter))
+    .groupBy(readings.owner_id);
+}
+
+function summarizeAggregates(aggregates: Aggregate<GroupName | null>[]) {
   const flagCounts = { low: 0, normal: 0, high: 0, very_high: 0 };
   for (const { flag, readingCount } of aggregates) {
     flagCounts[flag] += readingCount;
