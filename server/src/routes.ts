@@ -8,6 +8,8 @@ import { importRoutes } from './modules/imports/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { ratingRoutes } from './modules/ratings/routes.js';
 import { readingRoutes } from './modules/readings/routes.js';
+import { reportRoutes } from './modules/reports/routes.js';
+import { sharingRoutes } from './modules/sharing/routes.js';
 import { slotRoutes } from './modules/slots/routes.js';
 import { townRoutes } from './modules/towns/routes.js';
 import { userRoutes } from './modules/users/routes.js';
@@ -25,4 +27,6 @@ export const routes: Route[] = [
   ...readingRoutes,
   ...deviceRoutes,
   ...importRoutes,
+  ...sharingRoutes,
+  ...reportRoutes,
 ];

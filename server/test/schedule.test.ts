@@ -32,6 +32,7 @@ describe('GET /slots', () => {
     expect(slot.appointment).toEqual({
       id: appointment.id,
       status: 'booked',
+      sharing: null,
       patient: { id: patient.id, name: 'Maria Alvarez', birth_year: 1958, sex: 'female' },
     });
   });

@@ -8,6 +8,7 @@ import { seedPatientAppointments } from './patient-appointments.js';
 import { seedPatients } from './patients.js';
 import { seedRatings } from './ratings.js';
 import { seedReadings } from './readings.js';
+import { seedAlerts, seedSharing } from './sharing.js';
 import { TEST_LOGINS } from './test-logins.js';
 
 /** Adds the demo data to a database that has no users. */
@@ -21,7 +22,9 @@ export async function seedDatabase(context: Context): Promise<void> {
   await seedPatientAppointments(patients.patient);
   const testDoctor = await getUserContext(context, TEST_LOGINS.doctor.email);
   await seedDoctorSchedule(testDoctor, patients.otherPatients);
+  await seedSharing(testDoctor, patients);
   await markOldNotificationsRead(context);
   await refreshScores(context);
   await seedReadings(patients);
+  await seedAlerts(patients.patient);
 }

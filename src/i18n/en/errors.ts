@@ -43,4 +43,13 @@ export const errors = {
   invalid_import_file: 'We couldn’t read that file.',
   import_date_order_required: 'Choose how the dates in the file are written.',
   import_units_required: 'Choose the glucose unit of the file.',
+  profile_incomplete: 'Finish setting up your profile first.',
+  invalid_invite_code: 'We don’t know that code. Check it, or ask for a new one.',
+  invite_expired: 'That code has expired. Ask for a new one.',
+  invite_used: 'That code has already been used.',
+  invite_self_acceptance: 'That’s your own code. Send it to the person you want to share with.',
+  invite_requires_doctor: 'That code is for a doctor. Ask for an invite for a relative.',
+  invite_requires_verification: 'You can use this code once your doctor profile is verified.',
+  invite_limit_reached: 'You have too many open invites. Cancel one to create another.',
+  doctor_unavailable: 'You can’t share readings with this doctor right now.',
 } satisfies Record<FailureCode, string>;

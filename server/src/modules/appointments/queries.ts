@@ -9,6 +9,8 @@ import { doctorSummaryColumns } from '../doctors/service.js';
 import { doctorProfiles } from '../doctors/tables.js';
 import { addEditDeadline, buildRatableCondition, getRatingDeadline } from '../ratings/deadlines.js';
 import { ratings } from '../ratings/tables.js';
+import { addSharing, isAppointmentGrant } from '../sharing/appointment-sharing.js';
+import { grants } from '../sharing/tables.js';
 import { users, type User } from '../users/tables.js';
 import { getCancellationDeadline, getUndoDeadline } from './deadlines.js';
 import type { AppointmentQuery } from './schemas.js';
@@ -33,12 +35,15 @@ function selectAppointments(db: Executor) {
       doctor: doctorSummaryColumns,
       patient: patientSummaryColumns,
       rating: ratings,
+      grant: grants,
+      conditions: patients.conditions,
     })
     .from(appointments)
     .leftJoin(doctorProfiles, eq(doctorProfiles.user_id, appointments.doctor_id))
     .leftJoin(users, eq(users.id, appointments.doctor_id))
     .leftJoin(patients, eq(patients.id, appointments.patient_id))
-    .leftJoin(ratings, eq(ratings.appointment_id, appointments.id));
+    .leftJoin(ratings, eq(ratings.appointment_id, appointments.id))
+    .leftJoin(grants, isAppointmentGrant);
 }
 
 type AppointmentRow = Awaited<ReturnType<typeof selectAppointments>>[number];
@@ -59,13 +64,25 @@ function serializeAppointment({ now, user }: UserContext, row: AppointmentRow) {
   };
 }
 
+async function serializeAppointments(context: UserContext, rows: AppointmentRow[]) {
+  const rowsWithSharing = await addSharing(context, rows);
+  return rowsWithSharing.map((row) => ({
+    ...serializeAppointment(context, row),
+    sharing: row.sharing,
+  }));
+}
+
+export function buildUpcomingCondition(now: Date) {
+  return sql`(${appointments.status} = 'booked' and ${appointments.ends_at} > ${now})`;
+}
+
 export function buildParticipantCondition(user: User) {
   return eq(user.role === 'doctor' ? appointments.doctor_id : appointments.patient_id, user.id);
 }
 
 function buildPeriodCondition({ now, user }: UserContext, period: AppointmentQuery['period']) {
   const { status, ends_at, patient_id } = appointments;
-  const isUpcoming = sql`(${status} = 'booked' and ${ends_at} > ${now})`;
+  const isUpcoming = buildUpcomingCondition(now);
   switch (period) {
     case 'upcoming':
       return isUpcoming;
@@ -79,13 +96,13 @@ function buildPeriodCondition({ now, user }: UserContext, period: AppointmentQue
 }
 
 export async function getAppointment(context: UserContext, appointmentId: string) {
-  const [row] = await selectAppointments(context.db).where(
+  const rows = await selectAppointments(context.db).where(
     and(eq(appointments.id, appointmentId), buildParticipantCondition(context.user)),
   );
-  if (row === undefined) {
+  if (rows.length === 0) {
     throw createNotFoundError('appointment', appointmentId);
   }
-  return serializeAppointment(context, row);
+  return getSingleRow(await serializeAppointments(context, rows));
 }
 
 /** Upcoming appointments are listed earliest first, and all others latest first. */
@@ -102,7 +119,7 @@ export async function listAppointments(context: UserContext, { period, cursor }:
     .where(and(buildParticipantCondition(context.user), periodCondition, cursorCondition))
     .orderBy(sortBy(starts_at), sortBy(id))
     .limit(PAGE_SIZE + 1);
-  const items = rows.map((row) => serializeAppointment(context, row));
+  const items = await serializeAppointments(context, rows);
   return createPage(items, PAGE_SIZE, (item) => [item.starts_at, item.id]);
 }
 

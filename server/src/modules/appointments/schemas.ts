@@ -3,6 +3,7 @@ import { cursorSchema } from '../../http/pagination.js';
 import { createTextSchema, idSchema, instantOutputSchema } from '../../http/schemas.js';
 import { doctorSummarySchema } from '../doctors/schemas.js';
 import { ratingSchema } from '../ratings/schemas.js';
+import { appointmentSharingSchema } from '../sharing/schemas.js';
 import { patientSummarySchema } from '../users/schemas.js';
 import { appointmentStatusEnum } from './tables.js';
 
@@ -29,6 +30,7 @@ export const appointmentSchema = z
     rating: ratingSchema.nullable().describe('Always null for the doctor.'),
     patient: patientSummarySchema.nullable(),
     doctor: doctorSummarySchema.nullable(),
+    sharing: appointmentSharingSchema.nullable(),
   })
   .meta({ id: 'Appointment' });
 

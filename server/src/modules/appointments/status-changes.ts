@@ -1,7 +1,9 @@
+import type { Transaction } from '../../db/client.js';
 import { ApiError, createInputError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { recalculateScore } from '../ratings/score.js';
 import { releaseSlot } from '../slots/reservation.js';
+import type { Role } from '../users/tables.js';
 import { getCancellationDeadline } from './deadlines.js';
 import { lockOwnAppointment } from './lock.js';
 import { notifyParticipant } from './notifications.js';
@@ -9,6 +11,17 @@ import { updateAppointment } from './queries.js';
 import type { Appointment } from './tables.js';
 
 // Each change succeeds without effect when it is repeated, so a request can be retried.
+
+const CANCELLATION_EFFECTS = {
+  patient: { status: 'cancelled_patient', slotStatus: 'free', recipient: 'doctor' },
+  doctor: { status: 'cancelled_doctor', slotStatus: 'blocked', recipient: 'patient' },
+} as const;
+
+interface Cancellation {
+  cancelledBy: Role;
+  reason?: string;
+  now: Date;
+}
 
 function assertBooked({ id, status }: Appointment): void {
   if (status !== 'booked') {
@@ -30,6 +43,22 @@ export function assertCancellableByPatient(appointment: Appointment, now: Date):
   }
 }
 
+/** The caller must hold the lock on the doctor's profile. */
+export async function applyCancellation(
+  tx: Transaction,
+  appointment: Appointment,
+  { cancelledBy, reason, now }: Cancellation,
+): Promise<void> {
+  const { status, slotStatus, recipient } = CANCELLATION_EFFECTS[cancelledBy];
+  await updateAppointment(tx, appointment.id, { status, cancel_reason: reason });
+  await releaseSlot(tx, appointment.slot_id, slotStatus);
+  await notifyParticipant(tx, appointment, {
+    type: 'appointment_cancelled',
+    recipient,
+    created_at: now,
+  });
+}
+
 export function cancelAsPatient({ db, now, user }: UserContext, appointmentId: string) {
   return db.transaction(async (tx) => {
     const appointment = await lockOwnAppointment(tx, user, appointmentId);
@@ -37,13 +66,7 @@ export function cancelAsPatient({ db, now, user }: UserContext, appointmentId: s
       return;
     }
     assertCancellableByPatient(appointment, now);
-    await updateAppointment(tx, appointmentId, { status: 'cancelled_patient' });
-    await releaseSlot(tx, appointment.slot_id, 'free');
-    await notifyParticipant(tx, appointment, {
-      type: 'appointment_cancelled',
-      recipient: 'doctor',
-      created_at: now,
-    });
+    await applyCancellation(tx, appointment, { cancelledBy: 'patient', now });
   });
 }
 
@@ -61,16 +84,7 @@ export function cancelAsDoctor(
     if (!reason) {
       throw createInputError({ cancel_reason: 'Tell the patient why you are cancelling' });
     }
-    await updateAppointment(tx, appointmentId, {
-      status: 'cancelled_doctor',
-      cancel_reason: reason,
-    });
-    await releaseSlot(tx, appointment.slot_id, 'blocked');
-    await notifyParticipant(tx, appointment, {
-      type: 'appointment_cancelled',
-      recipient: 'patient',
-      created_at: now,
-    });
+    await applyCancellation(tx, appointment, { cancelledBy: 'doctor', reason, now });
   });
 }
 

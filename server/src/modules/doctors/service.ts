@@ -48,12 +48,17 @@ export async function getVisibleDoctor({ db, user }: UserContext, doctorId: stri
 }
 
 /** Serializes the transactions that change one doctor's slots, appointments or ratings. */
-export async function lockDoctor(tx: Transaction, doctorId: string) {
+export async function findAndLockDoctor(tx: Transaction, doctorId: string) {
   const [doctor] = await tx
     .select({ id: doctorProfiles.user_id, time_zone: doctorProfiles.time_zone })
     .from(doctorProfiles)
     .where(eq(doctorProfiles.user_id, doctorId))
     .for('no key update');
+  return doctor;
+}
+
+export async function lockDoctor(tx: Transaction, doctorId: string) {
+  const doctor = await findAndLockDoctor(tx, doctorId);
   if (doctor === undefined) {
     throw createNotFoundError('doctor', doctorId);
   }

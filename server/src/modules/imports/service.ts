@@ -6,6 +6,8 @@ import { createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
 import { idSchema, instantInputSchema } from '../../http/schemas.js';
+import { createImportSummaries } from '../alerts/creation.js';
+import { deleteEmptyAlerts } from '../alerts/removal.js';
 import { insertReadings, type NewReading } from '../readings/insert.js';
 import { lockUser } from '../users/lock.js';
 import { createDuplicateFilter } from './duplicates.js';
@@ -82,7 +84,7 @@ export async function importReadings(
       await tx.delete(imports).where(eq(imports.id, id));
       return result;
     }
-    // From here on, the readings with this import_id are all the created readings.
+    await createImportSummaries(tx, user.id, id, now);
     const { created_count, glucose_count, bp_count, first_date, last_date } = result;
     await tx
       .update(imports)
@@ -106,11 +108,15 @@ export async function listImports({ db, user }: UserContext, cursor: string | un
   return createPage(rows, PAGE_SIZE, (row) => [row.created_at, row.id]);
 }
 
-export async function undoImport({ db, user }: UserContext, importId: string): Promise<void> {
-  const { rowCount } = await db
-    .delete(imports)
-    .where(and(eq(imports.id, importId), eq(imports.owner_id, user.id)));
-  if (rowCount === 0) {
-    throw createNotFoundError('import', importId);
-  }
+export function undoImport({ db, user }: UserContext, importId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockUser(tx, user.id);
+    const { rowCount } = await tx
+      .delete(imports)
+      .where(and(eq(imports.id, importId), eq(imports.owner_id, user.id)));
+    if (rowCount === 0) {
+      throw createNotFoundError('import', importId);
+    }
+    await deleteEmptyAlerts(tx, user.id);
+  });
 }

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
 import type { Context } from '../../dependencies.js';
 import type { JobPayload } from '../../jobs/queue.js';
+import { listAlertReadings } from '../alerts/queries.js';
 import { appointments } from '../appointments/tables.js';
 import { sessions } from '../auth/tables.js';
 import { buildPushMessage } from './push-message.js';
@@ -33,7 +34,8 @@ export async function deliverPush(
   }
   const { id, platform, token } = delivery.pushToken;
   const sender = pushSenders[platform];
-  const message = buildPushMessage(delivery.notification, delivery.appointment, now);
+  const [reading] = await listAlertReadings(db, [payload.notification_id]);
+  const message = buildPushMessage({ ...delivery, reading }, now);
   if (sender === undefined || message === undefined) {
     return;
   }

@@ -3,6 +3,8 @@ import { createPageSchema, cursorSchema } from '../../http/pagination.js';
 import { idSchema, instantOutputSchema } from '../../http/schemas.js';
 import { PUSH_PLATFORMS } from '../../push/sender.js';
 import { appointmentSchema } from '../appointments/schemas.js';
+import { readingSchema } from '../readings/schemas.js';
+import { grantSchema } from '../sharing/schemas.js';
 
 const baseNotificationSchema = z.object({
   id: z.string(),
@@ -16,6 +18,10 @@ const appointmentNotificationSchema = baseNotificationSchema.extend({
     .pick({ id: true, status: true, time_zone: true, cancel_reason: true, doctor_id: true })
     .extend({ doctor_name: z.string().nullable(), patient_name: z.string().nullable() })
     .meta({ id: 'NotificationAppointment' }),
+});
+
+const alertNotificationSchema = baseNotificationSchema.extend({
+  patient: z.object({ id: z.string(), name: z.string() }),
 });
 
 const notificationSchema = z
@@ -35,6 +41,19 @@ const notificationSchema = z
     appointmentNotificationSchema
       .extend({ type: z.literal('appointment_reminder') })
       .meta({ id: 'AppointmentReminderNotification' }),
+    baseNotificationSchema
+      .extend({ type: z.literal('invite_accepted'), grant: grantSchema })
+      .meta({ id: 'InviteAcceptedNotification' }),
+    alertNotificationSchema
+      .extend({ type: z.literal('reading_alert'), reading: readingSchema })
+      .meta({ id: 'ReadingAlertNotification' }),
+    alertNotificationSchema
+      .extend({
+        type: z.literal('reading_summary'),
+        readings: z.array(readingSchema).describe('1 to 20 earlier readings, newest first.'),
+        has_more_readings: z.boolean().describe('Whether older readings were omitted.'),
+      })
+      .meta({ id: 'ReadingSummaryNotification' }),
   ])
   .meta({ id: 'Notification' });
 export type InboxItem = z.input<typeof notificationSchema>;

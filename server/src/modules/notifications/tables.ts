@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns.js';
 import { PUSH_PLATFORMS } from '../../push/sender.js';
 import { appointments } from '../appointments/tables.js';
 import { sessions } from '../auth/tables.js';
+import { grants } from '../sharing/tables.js';
 import { users } from '../users/tables.js';
 
 export const notificationTypeEnum = pgEnum('notification_type', [
@@ -11,6 +12,9 @@ export const notificationTypeEnum = pgEnum('notification_type', [
   'appointment_rescheduled',
   'appointment_cancelled',
   'appointment_reminder',
+  'invite_accepted',
+  'reading_alert',
+  'reading_summary',
 ]);
 export const pushPlatformEnum = pgEnum('push_platform', PUSH_PLATFORMS);
 
@@ -28,6 +32,9 @@ export const notifications = pgTable(
     /** The appointment's start as of `created_at`. A later reschedule does not change it. */
     starts_at: defineInstantColumn(),
     previous_starts_at: defineInstantColumn(),
+    grant_id: uuid().references(() => grants.id, { onDelete: 'cascade' }),
+    /** Whether a summary omits older readings because of its size limit. */
+    has_more_readings: boolean().notNull().default(false),
     created_at: defineInstantColumn().notNull(),
     read_at: defineInstantColumn(),
   },
@@ -37,6 +44,7 @@ export const notifications = pgTable(
       .on(table.user_id)
       .where(sql`${table.read_at} is null`),
     index().on(table.appointment_id),
+    index().on(table.grant_id),
     // Makes the notify_booking job idempotent.
     uniqueIndex('notifications_booking_index')
       .on(table.appointment_id)

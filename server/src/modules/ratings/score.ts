@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit';
 import type { Transaction } from '../../db/client.js';
 import type { Context } from '../../dependencies.js';
 import { appointments } from '../appointments/tables.js';
-import { lockDoctor } from '../doctors/service.js';
+import { findAndLockDoctor } from '../doctors/service.js';
 import { doctorProfiles, PRIOR_RATING } from '../doctors/tables.js';
 import { ratings } from './tables.js';
 
@@ -67,8 +67,10 @@ export async function refreshScores({ db, now }: Context): Promise<void> {
     .where(isNotNull(appointments.completed_at));
   for (const { id } of doctors) {
     await db.transaction(async (tx) => {
-      await lockDoctor(tx, id);
-      await recalculateScore(tx, id, now);
+      // The account can have been deleted since the list was read.
+      if ((await findAndLockDoctor(tx, id)) !== undefined) {
+        await recalculateScore(tx, id, now);
+      }
     });
   }
 }

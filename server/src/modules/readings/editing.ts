@@ -1,6 +1,8 @@
 import { ApiError, createInputError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { getFlag } from '../../reading-rules/flags.js';
+import { updateAlerts } from '../alerts/creation.js';
+import { deleteEmptyAlerts } from '../alerts/removal.js';
 import { lockUser } from '../users/lock.js';
 import { buildKeyCondition, getReading } from './queries.js';
 import type { ReadingChanges } from './schemas.js';
@@ -8,10 +10,11 @@ import { readings, readingTombstones } from './tables.js';
 import { validateReading } from './validation.js';
 
 export function updateReading(context: UserContext, readingId: string, changes: ReadingChanges) {
-  const { db, user } = context;
+  const { db, now, user } = context;
   return db.transaction(async (tx) => {
     await lockUser(tx, user.id);
-    const reading = { ...(await getReading(tx, user.id, readingId)), ...changes };
+    const previousReading = await getReading(tx, user.id, readingId);
+    const reading = { ...previousReading, ...changes };
     if (reading.source === 'device') {
       throw new ApiError('reading_not_editable', `Reading ${readingId} has source device`);
     }
@@ -24,7 +27,9 @@ export function updateReading(context: UserContext, readingId: string, changes: 
       .update(readings)
       .set({ ...changes, flag })
       .where(buildKeyCondition(user.id, readingId));
-    return { ...reading, flag };
+    const editedReading = { ...reading, flag };
+    await updateAlerts(tx, previousReading, editedReading, now);
+    return editedReading;
   });
 }
 
@@ -40,5 +45,6 @@ export function deleteReading({ db, now, user }: UserContext, readingId: string)
       .insert(readingTombstones)
       .values({ id: readingId, owner_id: user.id, device_id: reading?.device_id, created_at: now })
       .onConflictDoNothing();
+    await deleteEmptyAlerts(tx, user.id);
   });
 }

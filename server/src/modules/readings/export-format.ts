@@ -9,7 +9,7 @@ const CSV_OPTIONS: Options = {
   quoted_match: /[\r\n]/,
   escape_formulas: true,
 };
-const UNIT_LABELS = { mgdl: 'mg/dL', mmol: 'mmol/L' };
+export const UNIT_LABELS = { mgdl: 'mg/dL', mmol: 'mmol/L' };
 // The display precision would change values that are exported and imported again.
 const GLUCOSE_DECIMAL_COUNT = 6;
 

@@ -1,10 +1,8 @@
 import { and, desc, eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Executor } from '../../db/client.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { createPage, decodeCursor } from '../../http/pagination.js';
+import { createPage, decodeCursor, instantSortKeySchema } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
-import { idSchema, instantInputSchema } from '../../http/schemas.js';
 import { devices } from '../devices/tables.js';
 import { authorizeReadingKinds } from './access.js';
 import type { ReadingQuery } from './schemas.js';
@@ -13,17 +11,16 @@ import { readingKindEnum, readings, type ReadingKind } from './tables.js';
 const PAGE_SIZE = 50;
 
 export const readingSortKey = sql`(${readings.measured_at}, ${readings.id})`;
-const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
-const newestFirstOrder = [desc(readings.measured_at), desc(readings.id)];
+export const newestFirstOrder = [desc(readings.measured_at), desc(readings.id)];
+
+export const readingColumns = { ...getTableColumns(readings), device_name: devices.model };
+export const isReadingDevice = and(
+  eq(devices.owner_id, readings.owner_id),
+  eq(devices.id, readings.device_id),
+);
 
 export function selectReadings(db: Executor) {
-  return db
-    .select({ ...getTableColumns(readings), device_name: devices.model })
-    .from(readings)
-    .leftJoin(
-      devices,
-      and(eq(devices.owner_id, readings.owner_id), eq(devices.id, readings.device_id)),
-    );
+  return db.select(readingColumns).from(readings).leftJoin(devices, isReadingDevice);
 }
 
 export type ReadingWithDevice = Awaited<ReturnType<typeof selectReadings>>[number];
@@ -46,9 +43,9 @@ export async function getReading(
 }
 
 export async function listReadings(context: UserContext, patientId: string, query: ReadingQuery) {
-  const kinds = authorizeReadingKinds(context, patientId, query.kind);
+  const kinds = await authorizeReadingKinds(context, patientId, query.kind);
   const cursorCondition = query.cursor
-    ? lt(readingSortKey, decodeCursor(query.cursor, sortKeySchema))
+    ? lt(readingSortKey, decodeCursor(query.cursor, instantSortKeySchema))
     : undefined;
 
   const rows = await selectReadings(context.db)
@@ -59,7 +56,7 @@ export async function listReadings(context: UserContext, patientId: string, quer
 }
 
 export async function getLatestReadings(context: UserContext, patientId: string) {
-  const kinds = authorizeReadingKinds(context, patientId);
+  const kinds = await authorizeReadingKinds(context, patientId);
   const latest: Record<ReadingKind, ReadingWithDevice | null> = { glucose: null, bp: null };
   for (const kind of kinds) {
     const [reading] = await selectReadings(context.db)

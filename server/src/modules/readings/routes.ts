@@ -87,13 +87,10 @@ export const readingRoutes = [
       output: readingSchema,
       status: 200,
     },
-    (context, { params }) =>
-      getReading(
-        context.db,
-        params.id,
-        params.reading_id,
-        authorizeReadingKinds(context, params.id),
-      ),
+    async (context, { params }) => {
+      const kinds = await authorizeReadingKinds(context, params.id);
+      return getReading(context.db, params.id, params.reading_id, kinds);
+    },
   ),
 
   defineRoute(

@@ -65,6 +65,9 @@ export const readings = pgTable(
     index()
       .on(table.owner_id, table.device_id, table.created_at)
       .where(sql`${table.device_id} is not null`),
+    index('readings_alert_index')
+      .on(table.owner_id, table.measured_at, table.id)
+      .where(sql`${table.flag} in ('low', 'very_high')`),
     // Without coalesce, a null value would make every row distinct.
     uniqueIndex('readings_device_record_index')
       .on(

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { FieldErrors } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { getFieldErrors, getIssueMessage } from '../../http/validation.js';
+import { createAlerts } from '../alerts/creation.js';
 import { listDeviceIds } from '../devices/service.js';
 import { lockUser } from '../users/lock.js';
 import { insertReadings, type NewReading } from './insert.js';
@@ -24,6 +25,7 @@ export function uploadReadings(context: UserContext, inputs: unknown[]): Promise
     const validReadings = items.flatMap((item) => ('reading' in item ? [item.reading] : []));
     const distinctReadings = uniqBy(validReadings, (reading) => reading.id);
     const createdReadings = await insertReadings(tx, user.id, distinctReadings, now);
+    await createAlerts(tx, user.id, createdReadings, now);
     return buildResults(items, createdReadings);
   });
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../dependencies.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { addLocalDays, getLocalDate, type LocalDate } from '../../utils/local-time.js';
-import { lockDoctor } from '../doctors/service.js';
+import { findAndLockDoctor, lockDoctor } from '../doctors/service.js';
 import { applyAbsences } from './absences.js';
 import { arePatternsOverlapping, expandPattern, type WeeklyPattern } from './recurrence.js';
 import { recurrenceRules, slots, type RecurrenceRule } from './tables.js';
@@ -84,7 +84,11 @@ export async function extendRecurrenceRules({ db, now }: Context): Promise<void>
   const doctors = await db.selectDistinct({ id: recurrenceRules.doctor_id }).from(recurrenceRules);
   for (const { id } of doctors) {
     await db.transaction(async (tx) => {
-      const doctor = await lockDoctor(tx, id);
+      const doctor = await findAndLockDoctor(tx, id);
+      // The account can have been deleted since the list was read.
+      if (doctor === undefined) {
+        return;
+      }
       for (const rule of await listRecurrenceRules(tx, id)) {
         await generateSlots(tx, rule, doctor.time_zone, now);
       }

@@ -9,7 +9,7 @@ const scheduleSlotSchema = slotSchema
     recurrence_rule_id: z.string().nullable(),
     absence_id: z.string().nullable().describe('The absence that blocks the slot.'),
     appointment: appointmentSchema
-      .pick({ id: true, status: true, patient: true })
+      .pick({ id: true, status: true, patient: true, sharing: true })
       .meta({ id: 'ScheduleAppointment' })
       .nullable(),
   })

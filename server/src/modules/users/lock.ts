@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { users, type User } from './tables.js';
@@ -13,4 +13,14 @@ export async function lockUser(tx: Transaction, userId: string): Promise<User> {
     throw createNotFoundError('user', userId);
   }
   return user;
+}
+
+/** Takes the lock of `lockUser` on each user that exists, in id order to prevent deadlocks. */
+export async function lockUsers(tx: Transaction, userIds: string[]): Promise<void> {
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .orderBy(users.id)
+    .for('no key update');
 }

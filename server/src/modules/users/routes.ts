@@ -1,4 +1,5 @@
 import { defineRoute, getBearerToken } from '../../http/route.js';
+import { deleteAccount } from './deletion.js';
 import { userChangesSchema, userSchema } from './schemas.js';
 import { getAccount, updateAccount } from './service.js';
 
@@ -28,5 +29,16 @@ export const userRoutes = [
       const user = await updateAccount(context, body);
       return getAccount({ ...context, user }, getBearerToken(request));
     },
+  ),
+
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/me',
+      summary: "Delete the caller's account and data immediately",
+      input: {},
+      status: 204,
+    },
+    (context) => deleteAccount(context),
   ),
 ];

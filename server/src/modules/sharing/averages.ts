@@ -1,0 +1,42 @@
+import type { Context } from '../../dependencies.js';
+import { readingKindEnum } from '../readings/tables.js';
+import { getRangeStart } from '../readings/trends/filter.js';
+import type { TrendRange } from '../readings/trends/schemas.js';
+import { getStatistics } from '../readings/trends/statistics.js';
+import { getScopeKinds } from './access.js';
+import type { Averages } from './schemas.js';
+import type { Grant } from './tables.js';
+
+/** Adds to each row the averages within the scope of its grant. All rows share the same queries. */
+export async function addAverages<Row extends { grant: Grant | null }>(
+  { db, now }: Context,
+  rows: Row[],
+  range: TrendRange,
+) {
+  const results = rows.map((row): Row & { averages: Averages } => ({
+    ...row,
+    averages: { glucose: null, bp: null },
+  }));
+  for (const kind of readingKindEnum.enumValues) {
+    const targets = results.flatMap(({ grant, averages }) =>
+      grant && getScopeKinds(grant.scope).includes(kind)
+        ? { ownerId: grant.owner_id, averages }
+        : [],
+    );
+    if (targets.length === 0) {
+      continue;
+    }
+    const statisticsByOwner = await getStatistics(db, {
+      ownerIds: targets.map((target) => target.ownerId),
+      kind,
+      startsAt: getRangeStart(range, now),
+    });
+    for (const { ownerId, averages } of targets) {
+      const statistics = statisticsByOwner[ownerId];
+      if (statistics !== undefined) {
+        averages[kind] = { ...statistics.mean, reading_count: statistics.reading_count };
+      }
+    }
+  }
+  return results;
+}
