@@ -17,6 +17,13 @@ export function fillField(page, name, text) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
+/** Opens the picker of the button `name`. `value` is `yyyy-MM-dd`, `HH:mm`, or both joined by T. */
+export async function pickDateTime(page, name, value) {
+  await page.getByRole('button', { name, exact: true }).click();
+  await page.getByLabel('Picker value').fill(value);
+  await pressButton(page, 'Done');
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }

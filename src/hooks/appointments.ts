@@ -1,15 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { fetchAppointments } from '../services/appointments';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { fetchAppointment, fetchAppointments } from '../services/appointments';
 import type { QueryParams } from '../services/types';
-import { doctorKeys } from './doctors';
+import { doctorKeys, SLOT_REFRESH_INTERVAL_MS } from './doctors';
 import { FIRST_CURSOR, selectItems } from './pagination';
+import { scheduleKeys } from './schedule';
 
 export type AppointmentPeriod = NonNullable<QueryParams<'get', '/appointments'>['period']>;
 
 export const appointmentKeys = {
   all: ['appointments'],
   forPeriod: (period: AppointmentPeriod) => ['appointments', 'list', period],
+  forDetail: (appointmentId: string) => ['appointments', 'detail', appointmentId],
 };
 
 export function useAppointments(period: AppointmentPeriod) {
@@ -19,7 +21,17 @@ export function useAppointments(period: AppointmentPeriod) {
     initialPageParam: FIRST_CURSOR,
     getNextPageParam: (page) => page.next_cursor,
     select: selectItems,
+    // A refetch requests every loaded page, and the past can have many.
+    refetchInterval: period === 'past' ? false : SLOT_REFRESH_INTERVAL_MS,
     subscribed: useIsFocused(),
+  });
+}
+
+export function useAppointment(appointmentId: string) {
+  return useQuery({
+    queryKey: appointmentKeys.forDetail(appointmentId),
+    queryFn: ({ signal }) => fetchAppointment(appointmentId, signal),
+    refetchInterval: SLOT_REFRESH_INTERVAL_MS,
   });
 }
 
@@ -30,5 +42,6 @@ export function useInvalidateAppointments() {
     Promise.all([
       queryClient.invalidateQueries({ queryKey: appointmentKeys.all }),
       queryClient.invalidateQueries({ queryKey: doctorKeys.all }),
+      queryClient.invalidateQueries({ queryKey: scheduleKeys.all }),
     ]);
 }

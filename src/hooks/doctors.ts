@@ -7,7 +7,7 @@ import { FIRST_CURSOR, selectItems } from './pagination';
 
 export type DoctorSearchParams = Omit<QueryParams<'get', '/doctors'>, 'cursor'>;
 
-const SLOT_REFRESH_INTERVAL_MS = 60_000;
+export const SLOT_REFRESH_INTERVAL_MS = 60_000;
 
 export const doctorKeys = {
   all: ['doctors'],

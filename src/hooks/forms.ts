@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../contexts/ConfirmationContext';
@@ -49,4 +50,21 @@ export function useDiscardPrompt<Fields extends FieldValues, Values>(
       isDestructive: true,
     }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
+}
+
+/** After a submit, validates all fields on each change, for rules that involve several fields. */
+export function useCrossFieldValidation<Fields extends FieldValues, Values>(
+  form: UseFormReturn<Fields, unknown, Values>,
+): void {
+  const { watch, trigger, control } = form;
+  const { isSubmitted } = useFormState({ control });
+
+  useEffect(() => {
+    const subscription = watch((_values, { type }) => {
+      if (isSubmitted && type === 'change') {
+        void trigger();
+      }
+    });
+    return () => subscription.unsubscribe();
+  }, [watch, trigger, isSubmitted]);
 }

@@ -1,5 +1,10 @@
-import { addMinutes, addSeconds } from 'date-fns';
-import type { Appointment, DoctorSearchResult, Slot } from '../../src/services/schema.generated';
+import { addDays, addMinutes, addSeconds, subHours } from 'date-fns';
+import type {
+  Appointment,
+  DoctorSearchResult,
+  Rating,
+  Slot,
+} from '../../src/services/schema.generated';
 import { buildDoctor, buildPatient } from './accounts';
 
 /** By default Wednesday 9:00 AM, two days after the tests' current time. */
@@ -21,12 +26,44 @@ export function buildAppointment({ starts_at, ...overrides } = {}): Appointment 
     patient_id: buildPatient().id,
     doctor_id: doctor.id,
     doctor,
+    patient: buildPatient(),
     status: 'booked',
     starts_at: slot.starts_at,
     ends_at: slot.ends_at,
     time_zone: doctor.time_zone,
     created_at: new Date().toISOString(),
     undoable_until: addSeconds(Date.now(), 10).toISOString(),
+    cancellable_until: subHours(slot.starts_at, 2).toISOString(),
+    cancel_reason: null,
+    completed_at: null,
+    ratable_until: null,
+    rating: null,
+    ...overrides,
+  };
+}
+
+/** An appointment of Friday 9:00 AM, three days before the tests' current time. */
+export function buildPastAppointment(overrides = {}): Appointment {
+  return buildAppointment({
+    starts_at: '2027-01-29T14:00:00.000Z',
+    status: 'completed',
+    cancellable_until: null,
+    ...overrides,
+  });
+}
+
+export function buildRating({
+  created_at = '2027-01-29T15:00:00.000Z',
+  ...overrides
+} = {}): Rating {
+  return {
+    id: 'rating-1',
+    appointment_id: buildPastAppointment().id,
+    stars: 5,
+    feedback: 'Very thorough.',
+    created_at,
+    updated_at: created_at,
+    editable_until: addDays(created_at, 7).toISOString(),
     ...overrides,
   };
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAppointments } from '../../hooks/appointments';
 import { useBookSlot } from '../../hooks/booking';
 import { useCurrentUser } from '../../hooks/session';
@@ -10,12 +9,9 @@ import type { Appointment, Doctor, Slot } from '../../services/schema.generated'
 import { formatClinicDateTime } from '../../utils/dateFormat';
 import type { LocalDate } from '../../utils/localTime';
 import { showToast } from '../../utils/toast';
-import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';
-import { QueryContent } from '../common/QueryContent';
-import { Spinner } from '../common/Spinner';
-import { Text } from '../common/Text';
 import { SlotGrid } from './SlotGrid';
+import { SlotsCard } from './SlotsCard';
 
 interface BookingCardProps {
   doctor: Doctor;
@@ -60,17 +56,13 @@ export function BookingCard({ doctor, slotsQuery, initialDate }: BookingCardProp
   }
 
   return (
-    <Card>
-      <View>
-        <Text role="heading" variant="heading">
-          {t(isPatient ? 'booking.title' : 'booking.freeTimes')}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {t(isPatient ? 'booking.hint' : 'booking.patientsOnly')}
-        </Text>
-      </View>
-      <QueryContent query={slotsQuery} placeholder={<Spinner style={styles.placeholder} />}>
-        {() => (
+    <SlotsCard
+      title={t(isPatient ? 'booking.title' : 'booking.freeTimes')}
+      hint={t(isPatient ? 'booking.hint' : 'booking.patientsOnly')}
+      slotsQuery={slotsQuery}
+    >
+      {() => (
+        <>
           <SlotGrid
             slots={slots}
             timeZone={doctor.time_zone}
@@ -78,15 +70,13 @@ export function BookingCard({ doctor, slotsQuery, initialDate }: BookingCardProp
             pendingSlotId={bookSlot.isPending ? bookSlot.variables : undefined}
             onSlotPress={handleSlotPress}
           />
-        )}
-      </QueryContent>
-      {ownAppointments.map(({ id, starts_at, time_zone }) => (
-        <IconText key={id} icon="checkmark-circle" color="success">
-          {t('booking.yourVisit', { time: formatClinicDateTime(starts_at, time_zone) })}
-        </IconText>
-      ))}
-    </Card>
+          {ownAppointments.map(({ id, starts_at, time_zone }) => (
+            <IconText key={id} icon="checkmark-circle" color="success">
+              {t('booking.yourVisit', { time: formatClinicDateTime(starts_at, time_zone) })}
+            </IconText>
+          ))}
+        </>
+      )}
+    </SlotsCard>
   );
 }
-
-const styles = StyleSheet.create({ placeholder: { height: 200 } });

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { timeOfDayValues, type Slot, type TimeOfDay } from '../../services/schema.generated';
-import { formatRelativeDate, formatTimeZone } from '../../utils/dateFormat';
+import { formatRelativeDate } from '../../utils/dateFormat';
 import {
-  differsFromPhoneTime,
   getLocalDate,
   getWallClock,
   listDatesFromToday,
@@ -14,9 +13,9 @@ import {
 import { Button } from '../common/Button';
 import { DayStrip } from '../common/DayStrip';
 import { EmptyState } from '../common/EmptyState';
-import { IconText } from '../common/IconText';
 import { Text } from '../common/Text';
 import { SLOT_GUTTER, SlotButton } from './SlotButton';
+import { TimeZoneNote } from './TimeZoneNote';
 
 export const BOOKING_WINDOW_DAYS = 14;
 
@@ -96,11 +95,7 @@ export function SlotGrid({
         timeZone={timeZone}
         onSelect={setChosenDate}
       />
-      {differsFromPhoneTime(firstSlot.starts_at, timeZone) && (
-        <IconText icon="globe-outline">
-          {t('booking.timeZoneNote', { timeZone: formatTimeZone(timeZone) })}
-        </IconText>
-      )}
+      <TimeZoneNote instant={firstSlot.starts_at} timeZone={timeZone} />
       {groups.map((group) => (
         <View key={group.timeOfDay} style={styles.group}>
           <Text variant="label" color="secondaryText">

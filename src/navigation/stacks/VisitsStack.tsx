@@ -1,4 +1,5 @@
 import { useCurrentUser } from '../../hooks/session';
+import { AllVisitsScreen } from '../../screens/doctor/AllVisitsScreen';
 import { ScheduleScreen } from '../../screens/doctor/ScheduleScreen';
 import { VisitsScreen } from '../../screens/patient/VisitsScreen';
 import { Stack, STACK_OPTIONS } from '../Stack';
@@ -7,11 +8,8 @@ export function VisitsStack() {
   const isDoctor = useCurrentUser().role === 'doctor';
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      {isDoctor ? (
-        <Stack.Screen name="Schedule" component={ScheduleScreen} />
-      ) : (
-        <Stack.Screen name="Visits" component={VisitsScreen} />
-      )}
+      {isDoctor && <Stack.Screen name="Schedule" component={ScheduleScreen} />}
+      <Stack.Screen name="Visits" component={isDoctor ? AllVisitsScreen : VisitsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TimeZoneNote } from '../../components/booking/TimeZoneNote';
+import { IconButton } from '../../components/common/IconButton';
+import { QueryContent } from '../../components/common/QueryContent';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { StaleDataBanner } from '../../components/common/StaleDataBanner';
 import { TabHeader } from '../../components/common/TabHeader';
+import { VerificationBanner } from '../../components/doctors/VerificationBanner';
+import { AwaitingConfirmationList } from '../../components/schedule/AwaitingConfirmationList';
+import { DaySelector } from '../../components/schedule/DaySelector';
+import { DayTimeline } from '../../components/schedule/DayTimeline';
+import { NoFreeSlotsBanner } from '../../components/schedule/NoFreeSlotsBanner';
+import { useAccountRefresh } from '../../hooks/account';
+import { useAppointments } from '../../hooks/appointments';
+import { useOwnDoctorProfile, useSchedule } from '../../hooks/schedule';
+import { useNow } from '../../hooks/useNow';
+import type { ScreenProps } from '../../navigation/types';
+import { getLocalDate, type LocalDate } from '../../utils/localTime';
+import { getScheduleRange, listRangeDates } from '../../utils/scheduleRange';
 
-export function ScheduleScreen() {
-  return <TabHeader title="Schedule" overline="" />;
+export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
+  const { t } = useTranslation();
+  const { clinic_name, time_zone: timeZone, verified } = useOwnDoctorProfile();
+  const now = useNow();
+  const today = getLocalDate(now, timeZone);
+  // Undefined while today is selected, so that the selection advances at midnight.
+  const [chosenDate, setChosenDate] = useState<LocalDate>();
+  const date = chosenDate ?? today;
+  const range = getScheduleRange(date, timeZone);
+  const scheduleQuery = useSchedule(range);
+  const awaitingQuery = useAppointments('awaiting_confirmation');
+  const accountQuery = useAccountRefresh();
+
+  function refetchAll() {
+    return Promise.all([scheduleQuery.refetch(), awaitingQuery.refetch(), accountQuery.refetch()]);
+  }
+
+  const addButton = (
+    <IconButton
+      icon="add"
+      label={t('schedule.addSlots.title')}
+      onPress={() => navigation.navigate('AddSlots')}
+      isInHeader
+    />
+  );
+
+  return (
+    <Screen
+      header={<TabHeader title={t('schedule.title')} overline={clinic_name} actions={addButton} />}
+    >
+      <ScrollContent onRefresh={refetchAll}>
+        <StaleDataBanner query={scheduleQuery} />
+        {!verified && <VerificationBanner />}
+        <NoFreeSlotsBanner timeZone={timeZone} now={now} />
+        <AwaitingConfirmationList appointments={awaitingQuery.data ?? []} />
+        <DaySelector
+          dates={listRangeDates(range)}
+          selectedDate={date}
+          slotsByDate={scheduleQuery.data}
+          timeZone={timeZone}
+          now={now}
+          onSelect={(newDate) => setChosenDate(newDate === today ? undefined : newDate)}
+        />
+        <TimeZoneNote instant={now} timeZone={timeZone} />
+        <QueryContent query={{ ...scheduleQuery, refetch: refetchAll }}>
+          {(slotsByDate) => (
+            <DayTimeline
+              date={date}
+              slots={slotsByDate[date] ?? []}
+              timeZone={timeZone}
+              now={now}
+            />
+          )}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Slot } from '../../services/schema.generated';
+import { Card } from '../common/Card';
+import { QueryContent } from '../common/QueryContent';
+import { Spinner } from '../common/Spinner';
+import { Text } from '../common/Text';
+
+interface SlotsCardProps {
+  title: string;
+  hint: string;
+  slotsQuery: UseQueryResult<Slot[]>;
+  children: (slots: Slot[]) => ReactNode;
+}
+
+/** The frame of a SlotGrid, with its loading and error states. */
+export function SlotsCard({ title, hint, slotsQuery, children }: SlotsCardProps) {
+  return (
+    <Card>
+      <View>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {hint}
+        </Text>
+      </View>
+      <QueryContent query={slotsQuery} placeholder={<Spinner style={styles.placeholder} />}>
+        {children}
+      </QueryContent>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ placeholder: { height: 200 } });

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useRatingRemoval } from '../../hooks/ratings';
+import type { Rating } from '../../services/schema.generated';
+import { isBeforeDeadline } from '../../utils/appointmentState';
+import { formatDateTime } from '../../utils/dateFormat';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { Card } from '../common/Card';
+import { IconText } from '../common/IconText';
+import { Row } from '../common/Row';
+import { Text } from '../common/Text';
+import { Stars } from './Stars';
+
+export function OwnRatingCard({ rating, now }: { rating: Rating; now: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirmRemoval, isRemoving } = useRatingRemoval();
+  const isEditable = isBeforeDeadline(rating.editable_until, now);
+
+  return (
+    <Card>
+      <Row isSpread canWrap>
+        <Text role="heading" variant="heading">
+          {t('visits.rating.own')}
+        </Text>
+        <Stars value={rating.stars} />
+      </Row>
+      {rating.feedback !== null && <Text>{rating.feedback}</Text>}
+      <IconText icon="information-circle-outline">
+        {isEditable
+          ? t('visits.rating.editDeadline', { time: formatDateTime(rating.editable_until) })
+          : t('visits.rating.editExpired')}
+      </IconText>
+      <ButtonRow>
+        {isEditable && (
+          <Button
+            label={t('visits.rating.edit')}
+            variant="tinted"
+            isCompact
+            isDisabled={isRemoving}
+            onPress={() =>
+              navigation.navigate('RateVisit', { appointmentId: rating.appointment_id })
+            }
+          />
+        )}
+        <Button
+          label={t('visits.rating.remove.action')}
+          variant="outlined"
+          isCompact
+          isLoading={isRemoving}
+          onPress={() => confirmRemoval(rating.id)}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}

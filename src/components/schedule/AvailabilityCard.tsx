@@ -1,0 +1,53 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
+import type { IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { Row } from '../common/Row';
+import { Text } from '../common/Text';
+
+interface AvailabilityCardProps {
+  icon: IconName;
+  title: string;
+  hint: string;
+  addLabel: string;
+  onAdd: () => void;
+  /** ListRows. */
+  children: ReactNode;
+}
+
+export function AvailabilityCard(props: AvailabilityCardProps) {
+  const { icon, title, hint, addLabel, onAdd, children } = props;
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="md" style={styles.header}>
+        <IconTile icon={icon} size={44} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {hint}
+          </Text>
+        </View>
+      </Row>
+      {Children.map(children, (row) => (
+        <>
+          <Divider />
+          {row}
+        </>
+      ))}
+      <Button label={addLabel} icon="add" variant="tinted" isCompact onPress={onAdd} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  header: { marginBottom: spacing.md },
+  texts: { flex: 1 },
+});

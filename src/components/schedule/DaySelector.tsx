@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
+import type { SlotsByDate } from '../../hooks/schedule';
+import { formatDate } from '../../utils/dateFormat';
+import { getLocalDate, type LocalDate } from '../../utils/localTime';
+import { Button } from '../common/Button';
+import { DayStrip } from '../common/DayStrip';
+import { Row } from '../common/Row';
+import { Text } from '../common/Text';
+import { formatDayCaption } from './scheduleFormat';
+import { ScheduleToolbar } from './ScheduleToolbar';
+
+interface DaySelectorProps {
+  dates: LocalDate[];
+  selectedDate: LocalDate;
+  /** Undefined until the schedule has loaded. */
+  slotsByDate?: SlotsByDate;
+  timeZone: string;
+  now: number;
+  onSelect: (date: LocalDate) => void;
+}
+
+export function DaySelector(props: DaySelectorProps) {
+  const { dates, selectedDate, slotsByDate, timeZone, now, onSelect } = props;
+  const { t } = useTranslation();
+  // DayStrip scrolls to the selected day only when it mounts.
+  const [stripKey, setStripKey] = useState(0);
+  const today = getLocalDate(now, timeZone);
+  const isThisYear = selectedDate.slice(0, 4) === today.slice(0, 4);
+  const days = dates.map((date) => ({
+    date,
+    caption: slotsByDate ? formatDayCaption(slotsByDate[date] ?? [], now) : '–',
+  }));
+
+  function scrollToDate(date: LocalDate) {
+    onSelect(date);
+    setStripKey(stripKey + 1);
+  }
+
+  return (
+    <>
+      <ScheduleToolbar selectedDate={selectedDate} onPickDate={scrollToDate} />
+      <DayStrip
+        key={stripKey}
+        days={days}
+        selectedDate={selectedDate}
+        timeZone={timeZone}
+        onSelect={onSelect}
+      />
+      <Row isSpread canWrap style={styles.titleRow}>
+        <Text role="heading" variant="heading">
+          {formatDate(selectedDate, isThisYear ? 'long' : 'monthDayYear')}
+        </Text>
+        {selectedDate !== today && (
+          <Button
+            label={t('common.today')}
+            variant="link"
+            isCompact
+            onPress={() => scrollToDate(today)}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Has the height of the Today button also without it, so that the timeline does not move.
+  titleRow: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center', marginVertical: -spacing.xs },
+});

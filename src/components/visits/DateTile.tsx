@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing } from '../../constants/theme';
+import { formatDate } from '../../utils/dateFormat';
+import { getLocalDate } from '../../utils/localTime';
+import { Text } from '../common/Text';
+import type { VisitProps } from './visitProps';
+
+export function DateTile({ appointment, now }: VisitProps) {
+  const date = getLocalDate(appointment.starts_at, appointment.time_zone);
+  const year = date.slice(0, 4);
+  const isBooked = appointment.status === 'booked';
+  const captionColor = isBooked ? 'onPrimary' : 'secondaryText';
+
+  return (
+    <View style={[styles.tile, isBooked && styles.booked]}>
+      <Text variant="caption" color={captionColor}>
+        {formatDate(date, 'month')}
+      </Text>
+      <Text variant="heading" color={isBooked ? 'onPrimary' : 'text'}>
+        {formatDate(date, 'day')}
+      </Text>
+      <Text variant="caption" color={captionColor}>
+        {getLocalDate(now).startsWith(year) ? formatDate(date, 'weekday') : year}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 60,
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  booked: { borderColor: colors.primary, backgroundColor: colors.primary },
+});

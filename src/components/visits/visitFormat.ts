@@ -1,0 +1,32 @@
+import { differenceInMinutes } from 'date-fns';
+import { t } from 'i18next';
+import type { Appointment, PatientSummary, SlotInput } from '../../services/schema.generated';
+import { formatTime, formatTimeZone } from '../../utils/dateFormat';
+import { differsFromPhoneTime } from '../../utils/localTime';
+
+/** `participant` is null after the account was deleted. */
+export function formatParticipantName(participant: { name: string } | null): string {
+  return participant?.name ?? t('visits.formerUser');
+}
+
+/** Returns text such as "Born 1958 · Female". */
+export function formatPatientFacts({ birth_year, sex }: PatientSummary): string {
+  return [
+    birth_year && t('visits.birthYear', { year: birth_year }),
+    sex && t(`profile.sexes.${sex}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Names the clinic's time zone when the phone's differs. */
+export function formatTimeRange({ starts_at, ends_at, time_zone }: Appointment): string {
+  const text = `${formatTime(starts_at, time_zone)} – ${formatTime(ends_at, time_zone)}`;
+  return differsFromPhoneTime(starts_at, time_zone)
+    ? `${text}\n(${formatTimeZone(time_zone)})`
+    : text;
+}
+
+export function formatDuration({ starts_at, ends_at }: SlotInput): string {
+  return t('visits.minutes', { minutes: differenceInMinutes(ends_at, starts_at) });
+}
