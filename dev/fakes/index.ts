@@ -2,6 +2,8 @@ import type { Adapters } from '../../src/adapters';
 import { nativeLocation } from '../../src/adapters/native/location';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeMapView } from './FakeMapView';
+import { createFakeFileSharing } from './fileSharing';
+import { createFakeNotificationCenter } from './notifications';
 import { fakePhotoPicker } from './photoPicker';
 import { fakeSecureStorage } from './secureStorage';
 
@@ -9,7 +11,9 @@ import { fakeSecureStorage } from './secureStorage';
 export function createPreviewAdapters(parameters: URLSearchParams): Adapters {
   return {
     secureStorage: fakeSecureStorage,
+    fileSharing: createFakeFileSharing(),
     location: nativeLocation,
+    notifications: createFakeNotificationCenter(parameters),
     photoPicker: fakePhotoPicker,
     openSystemSettings: () => Promise.resolve(alert('On a phone, this opens the system settings.')),
     MapView: FakeMapView,

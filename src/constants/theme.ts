@@ -23,6 +23,11 @@ export const colors = {
   warning: '#92400E',
   danger: '#B91C1C',
   violet: '#6D28D9',
+  chartLow: '#7C3AED',
+  chartNormal: '#10B981',
+  chartHigh: '#E98A0B',
+  chartVeryHigh: '#DC2626',
+  chartBand: '#E7F9F0',
 };
 
 export type ColorName = keyof typeof colors;

@@ -18,6 +18,10 @@ export function useCurrentUser(): User {
   return user;
 }
 
+export function useIsCurrentUser(userId: string): boolean {
+  return useCurrentUser().id === userId;
+}
+
 /** Loads the stored session, if there is one, and returns whether loading has finished. */
 export function useSessionRestore(): boolean {
   const dispatch = useAppDispatch();

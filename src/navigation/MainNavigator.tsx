@@ -1,9 +1,23 @@
 import { UndoBars } from '../components/booking/UndoBars';
+import { NotificationEffects } from '../components/notifications/NotificationEffects';
+import { QueueUploader } from '../components/readings/QueueUploader';
 import { useAccountRefresh } from '../hooks/account';
 import { useCurrentUser } from '../hooks/session';
+import { AddAbsenceScreen } from '../screens/doctor/AddAbsenceScreen';
+import { AddSlotsScreen } from '../screens/doctor/AddSlotsScreen';
+import { AvailabilityScreen } from '../screens/doctor/AvailabilityScreen';
 import { DoctorFormScreen } from '../screens/doctor/DoctorFormScreen';
+import { DevicesScreen } from '../screens/patient/DevicesScreen';
 import { PatientFormScreen } from '../screens/patient/PatientFormScreen';
+import { RateVisitScreen } from '../screens/patient/RateVisitScreen';
+import { ReadingFormScreen } from '../screens/patient/ReadingFormScreen';
+import { RescheduleScreen } from '../screens/patient/RescheduleScreen';
 import { DoctorProfileScreen } from '../screens/shared/DoctorProfileScreen';
+import { NotificationSettingsScreen } from '../screens/shared/NotificationSettingsScreen';
+import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
+import { ReadingDetailScreen } from '../screens/shared/ReadingDetailScreen';
+import { ReadingHistoryScreen } from '../screens/shared/ReadingHistoryScreen';
+import { VisitDetailScreen } from '../screens/shared/VisitDetailScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_OPTIONS } from './Stack';
 
@@ -21,8 +35,22 @@ export function MainNavigator() {
           name="EditProfile"
           component={isDoctor ? DoctorFormScreen : PatientFormScreen}
         />
+        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="Reschedule" component={RescheduleScreen} />
+        <Stack.Screen name="RateVisit" component={RateVisitScreen} />
+        <Stack.Screen name="Availability" component={AvailabilityScreen} />
+        <Stack.Screen name="AddSlots" component={AddSlotsScreen} />
+        <Stack.Screen name="AddAbsence" component={AddAbsenceScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        <Stack.Screen name="ReadingHistory" component={ReadingHistoryScreen} />
+        <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
+        <Stack.Screen name="ReadingForm" component={ReadingFormScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
       </Stack.Navigator>
+      <QueueUploader />
       <UndoBars />
+      <NotificationEffects />
     </>
   );
 }

@@ -21,6 +21,12 @@ export class ApiError extends Error {
   }
 }
 
+/** `body` is partial because the error page of a proxy has none of the server's fields. */
+export function createResponseError(status: number, body: Partial<ErrorBody>): ApiError {
+  const { code = 'internal_error', message = `Request failed with status ${status}` } = body;
+  return new ApiError(code, message, { status, fieldErrors: body.field_errors });
+}
+
 export function getFailureCode(error: unknown): FailureCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }

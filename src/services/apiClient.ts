@@ -1,9 +1,9 @@
 import axios, { AxiosError, isAxiosError } from 'axios';
-import { ApiError } from './ApiError';
+import { ApiError, createResponseError } from './ApiError';
 import type { ErrorBody } from './schema.generated';
 import type { Method, PathFor, RequestInput, ResponseBody } from './types';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 interface SessionSource {
   getToken: () => string | undefined;
@@ -36,13 +36,24 @@ export function getAbsoluteUrl(url: string): string {
   return apiClient.getUri({ url });
 }
 
+export function getSessionToken(): string | undefined {
+  return sessionSource?.getToken();
+}
+
+/** Ends the session after a 401, unless that is a late response to an earlier session's request. */
+export function reportResponseStatus(status: number | undefined, token: string | undefined): void {
+  if (status === 401 && token !== undefined && token === getSessionToken()) {
+    sessionSource?.onTokenRejected();
+  }
+}
+
 /** Calls an operation of openapi.json. Rejects with an ApiError. */
 export async function sendRequest<M extends Method, P extends PathFor<M>>(
   method: M,
   pathTemplate: P,
   options: RequestInput<M, P> & RequestOptions,
 ): Promise<ResponseBody<M, P>> {
-  const { path, query, body, signal, token = sessionSource?.getToken() }: RequestOptions = options;
+  const { path, query, body, signal, token = getSessionToken() }: RequestOptions = options;
   try {
     const response = await apiClient.request<ResponseBody<M, P>>({
       method,
@@ -59,14 +70,7 @@ export async function sendRequest<M extends Method, P extends PathFor<M>>(
     if (!isAxiosError<Partial<ErrorBody>>(error)) {
       throw error;
     }
-    // A late response to an earlier session's request must not end the current session.
-    if (
-      error.response?.status === 401 &&
-      token !== undefined &&
-      token === sessionSource?.getToken()
-    ) {
-      sessionSource.onTokenRejected();
-    }
+    reportResponseStatus(error.response?.status, token);
     throw convertToApiError(error);
   }
 }
@@ -75,9 +79,5 @@ function convertToApiError({ code, message, response }: AxiosError<Partial<Error
   if (response === undefined) {
     return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline', message);
   }
-  // The error page of a proxy has no `code`.
-  return new ApiError(response.data.code ?? 'internal_error', response.data.message ?? message, {
-    status: response.status,
-    fieldErrors: response.data.field_errors,
-  });
+  return createResponseError(response.status, response.data);
 }

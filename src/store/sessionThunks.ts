@@ -2,10 +2,13 @@ import { t } from 'i18next';
 import type { AppThunk } from '.';
 import { getFailureCode } from '../services/ApiError';
 import { createSession, deleteSession } from '../services/auth';
-import type { Credentials, User } from '../services/schema.generated';
+import type { Credentials, Session, User } from '../services/schema.generated';
 import { readStoredValue, removeStoredValue, writeStoredValue } from '../utils/storage';
 import { showToast } from '../utils/toast';
+import { removeReadingCache, restoreReadingCache } from './readingCache';
 import { sessionEnded, sessionStarted, userUpdated } from './sessionSlice';
+import { queueLoadFailed } from './uploadQueue/slice';
+import { loadQueue } from './uploadQueue/thunks';
 
 export const TOKEN_KEY = 'session-token';
 /** Holds the token of a session that ended on the phone but not yet on the server. */
@@ -20,7 +23,7 @@ export function restoreSession(): AppThunk {
     const user = await readStoredValue<User>(USER_KEY);
     // The iOS keychain outlives an uninstall, so a token can exist without a user.
     if (token !== null && user !== undefined) {
-      dispatch(sessionStarted({ token, user }));
+      await dispatch(startSession({ token, user }));
     }
   };
 }
@@ -30,7 +33,15 @@ export function signIn(credentials: Credentials): AppThunk {
     const session = await createSession(credentials);
     await adapters.secureStorage.setItem(TOKEN_KEY, session.token);
     await writeStoredValue(USER_KEY, session.user);
+    await dispatch(startSession(session));
+  };
+}
+
+function startSession(session: Session): AppThunk {
+  return async (dispatch, _getState, { queryClient }) => {
+    await restoreReadingCache(queryClient, session.user.id);
     dispatch(sessionStarted(session));
+    await dispatch(loadQueue(session.user.id)).catch(() => dispatch(queueLoadFailed()));
   };
 }
 
@@ -44,11 +55,18 @@ export function saveUser(user: User): AppThunk {
   };
 }
 
+/** The upload queue stays stored, and uploads when its user signs in again. */
 function endSession(): AppThunk {
-  return async (dispatch, _getState, { adapters, queryClient }) => {
+  return async (dispatch, getState, { adapters, queryClient }) => {
+    const userId = getState().session.current?.user.id;
     dispatch(sessionEnded());
     queryClient.clear();
-    await Promise.all([adapters.secureStorage.removeItem(TOKEN_KEY), removeStoredValue(USER_KEY)]);
+    await Promise.all([
+      adapters.secureStorage.removeItem(TOKEN_KEY),
+      removeStoredValue(USER_KEY),
+      userId && removeReadingCache(userId),
+    ]);
+    adapters.fileSharing.deleteFiles();
   };
 }
 

@@ -29,6 +29,10 @@ const DATE_FORMATS = {
   day: createFormat({ day: 'numeric' }),
   /** Jan */
   month: createFormat({ month: 'short' }),
+  /** 2027 */
+  year: createFormat({ year: 'numeric' }),
+  /** Jan 11 */
+  monthDay: createFormat({ month: 'short', day: 'numeric' }),
   /** Mon, Jan 11 */
   weekdayMonthDay: createFormat({ weekday: 'short', month: 'short', day: 'numeric' }),
   /** Jan 11, 2027 */

@@ -23,16 +23,23 @@ const AGE_UNITS = [
   { name: 'minutes', durationMs: millisecondsInMinute, minCount: 1 },
 ] as const;
 
-export function formatGlucose(glucoseMgdl: number, units: GlucoseUnits): string {
-  return formatNumber(convertFromMgdl(glucoseMgdl, units), units === 'mmol' ? 1 : 0);
+export function getKind(values: Values): ReadingKind {
+  return typeof values.glucose_mgdl === 'number' ? 'glucose' : 'bp';
+}
+
+/** Formats one number, which is in mg/dL or mmHg according to `kind`. */
+export function formatQuantity(value: number, kind: ReadingKind, units: GlucoseUnits): string {
+  return kind === 'glucose' && units === 'mmol'
+    ? formatNumber(convertFromMgdl(value, units), 1)
+    : formatNumber(value);
 }
 
 /** Returns "112", "6.2" or "138/86". */
 export function formatValue(values: Values, units: GlucoseUnits): string {
-  if (typeof values.glucose_mgdl === 'number') {
-    return formatGlucose(values.glucose_mgdl, units);
-  }
-  return [values.systolic, values.diastolic].map((value) => formatNumber(value ?? 0)).join('/');
+  return [values.glucose_mgdl, values.systolic, values.diastolic]
+    .filter((value) => typeof value === 'number')
+    .map((value) => formatQuantity(value, getKind(values), units))
+    .join('/');
 }
 
 export function formatUnit(kind: ReadingKind, units: GlucoseUnits): string {
@@ -41,8 +48,20 @@ export function formatUnit(kind: ReadingKind, units: GlucoseUnits): string {
 
 /** Returns "112 mg/dL", "6.2 mmol/L" or "138/86 mmHg". */
 export function formatValueWithUnit(values: Values, units: GlucoseUnits): string {
-  const kind = typeof values.glucose_mgdl === 'number' ? 'glucose' : 'bp';
-  return `${formatValue(values, units)} ${formatUnit(kind, units)}`;
+  return `${formatValue(values, units)} ${formatUnit(getKind(values), units)}`;
+}
+
+/** Returns "Pulse 72" or "Fasting", or undefined if the reading has no such detail. */
+export function formatContext({
+  pulse,
+  meal_context,
+}: Pick<Reading, 'pulse' | 'meal_context'>): string | undefined {
+  if (pulse !== null) {
+    return t('readings.pulse', { pulse });
+  }
+  return meal_context === null || meal_context === 'random'
+    ? undefined
+    : t(`readings.contexts.${meal_context}`);
 }
 
 /** Returns "7:30 AM" in the reading's own UTC offset, labelled when the phone's differs. */

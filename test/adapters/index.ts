@@ -1,14 +1,18 @@
 import type { Adapters } from '../../src/adapters';
 import { fakeSecureStorage } from '../../dev/fakes/secureStorage';
+import { createTestFileSharing } from './fileSharing';
+import { createTestNotificationCenter } from './notifications';
 
 /** A phone that has granted no permission. */
 export function createTestAdapters(): Adapters {
   return {
     secureStorage: fakeSecureStorage,
+    fileSharing: createTestFileSharing(),
     location: {
       hasPermission: async () => false,
       getCurrentPosition: async () => ({ failure: 'denied' }),
     },
+    notifications: createTestNotificationCenter(),
     photoPicker: { pickPhoto: async () => undefined },
     openSystemSettings: jest.fn(),
     MapView: jest.fn(() => null),

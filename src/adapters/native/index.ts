@@ -1,16 +1,20 @@
 import { Linking, Platform } from 'react-native';
 import type { Adapters } from '..';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { nativeFileSharing } from './fileSharing';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { nativeLocation } from './location';
 import { NativeMapView } from './NativeMapView';
+import { createNativeNotificationCenter } from './notifications';
 import { nativePhotoPicker } from './photoPicker';
 import { nativeSecureStorage } from './secureStorage';
 
 export function createNativeAdapters(): Adapters {
   return {
     secureStorage: nativeSecureStorage,
+    fileSharing: nativeFileSharing,
     location: nativeLocation,
+    notifications: createNativeNotificationCenter(),
     photoPicker: nativePhotoPicker,
     openSystemSettings: () => Linking.openSettings(),
     MapView: NativeMapView,

@@ -19,9 +19,19 @@ interface PagedListProps<Item> {
   onRefresh?: () => Promise<unknown>;
 }
 
+interface DerivedPagedListProps<Item> extends Omit<PagedListProps<Item>, 'query'> {
+  query: UseInfiniteQueryResult;
+  items: Item[] | undefined;
+}
+
 /** A virtualized list that loads the next page near its end, with all of the query's states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, renderItem, header, emptyState, onRefresh = query.refetch } = props;
+  return <DerivedPagedList {...props} items={props.query.data} />;
+}
+
+/** A PagedList whose `items` are computed from the query's data, for example by grouping. */
+export function DerivedPagedList<Item extends { id: string }>(props: DerivedPagedListProps<Item>) {
+  const { query, items, renderItem, header, emptyState, onRefresh = query.refetch } = props;
   const { t } = useTranslation();
 
   function handleEndReached() {
@@ -33,7 +43,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   return (
     <FlatList
       {...useScrollProps(onRefresh)}
-      data={query.data}
+      data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyboardDismissMode="on-drag"
       onEndReached={handleEndReached}

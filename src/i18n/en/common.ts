@@ -5,6 +5,7 @@ export const common = {
   choose: 'Choose…',
   clear: 'Clear',
   close: 'Close',
+  delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
   retry: 'Try again',

@@ -6,7 +6,7 @@ import { doctor } from './doctor';
 import { errors } from './errors';
 import { notifications } from './notifications';
 import { profile } from './profile';
-import { readings } from './readings';
+import { guidance, readings, trends } from './readings';
 import { schedule } from './schedule';
 import { place, search } from './search';
 import { specialties } from './specialties';
@@ -19,6 +19,7 @@ export const en = {
   common,
   doctor,
   errors,
+  guidance,
   notifications,
   place,
   profile,
@@ -26,5 +27,6 @@ export const en = {
   schedule,
   search,
   specialties,
+  trends,
   visits,
 };

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AccountHeader } from '../../components/account/AccountHeader';
+import { ExportRow } from '../../components/account/ExportRow';
 import { SignOutButton } from '../../components/account/SignOutButton';
+import { UnitsRow } from '../../components/account/UnitsRow';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
@@ -34,6 +36,19 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
             />
           )}
         </ListGroup>
+        <ListGroup title={t('account.preferences')}>
+          <UnitsRow />
+          <ListRow
+            icon="notifications-outline"
+            title={t('account.notifications')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        </ListGroup>
+        {isPatient && (
+          <ListGroup title={t('account.data')}>
+            <ExportRow />
+          </ListGroup>
+        )}
         <SignOutButton />
       </ScrollContent>
     </Screen>

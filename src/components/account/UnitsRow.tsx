@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useUpdateAccount } from '../../hooks/account';
+import { useCurrentUser } from '../../hooks/session';
+import { unitsValues } from '../../services/schema.generated';
+import { showErrorToast } from '../../utils/toast';
+import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { Spinner } from '../common/Spinner';
+import { Select } from '../forms/Select';
+
+export function UnitsRow() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const updateAccount = useUpdateAccount();
+
+  return (
+    <Select
+      label={t('account.units')}
+      options={unitsValues.map((value) => ({ value, label: t(`readings.units.${value}`) }))}
+      value={user.units}
+      onChange={(units) => updateAccount.mutate({ units }, { onError: showErrorToast })}
+    >
+      <ListRow
+        icon="water-outline"
+        title={t('account.units')}
+        subtitle={t(`readings.units.${user.units}`)}
+        trailing={updateAccount.isPending ? <Spinner /> : <Icon name="chevron-down" size={18} />}
+      />
+    </Select>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReadings, useReadingsRefresh } from '../../hooks/readings';
+import { useQueueEntries } from '../../hooks/uploadQueue';
+import type { ReadingKind } from '../../services/schema.generated';
+import { Button } from '../common/Button';
+import { ListGroup } from '../common/ListGroup';
+import { QueryContent } from '../common/QueryContent';
+import { Row } from '../common/Row';
+import { ScrollContent } from '../common/ScrollContent';
+import { StaleDataBanner } from '../common/StaleDataBanner';
+import { Text } from '../common/Text';
+import { TrendSection } from '../trends/TrendSection';
+import { IncompleteListBanner } from './IncompleteListBanner';
+import { LatestReadingTile } from './LatestReadingTile';
+import { LatestReadingGuidance } from './ReadingGuidance';
+import { ReadingRow } from './ReadingRow';
+
+const RECENT_READING_COUNT = 5;
+
+interface HealthOverviewProps {
+  patientId: string;
+  kinds: readonly ReadingKind[];
+  /** Shows at the top in every state. */
+  header: ReactNode;
+  /** Shows below the latest values, and also until the readings have loaded. */
+  actions?: ReactNode;
+  emptyState: ReactNode;
+}
+
+/** The scrolling content of a Health view: latest values, trends and recent readings. */
+export function HealthOverview(props: HealthOverviewProps) {
+  const { patientId, kinds, header, actions, emptyState } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { query, readings } = useReadings(patientId);
+  const refreshReadings = useReadingsRefresh(patientId);
+  const hasQueuedReadings = useQueueEntries(patientId).size > 0;
+  const [newestReading] = readings;
+
+  if (newestReading === undefined) {
+    return (
+      <ScrollContent onRefresh={refreshReadings}>
+        {header}
+        {query.data === undefined && actions}
+        <QueryContent query={query}>{() => emptyState}</QueryContent>
+      </ScrollContent>
+    );
+  }
+  return (
+    <ScrollContent onRefresh={refreshReadings}>
+      {header}
+      {/* The upload banner already shows that the phone is offline. */}
+      {!hasQueuedReadings && <StaleDataBanner query={query} />}
+      <IncompleteListBanner query={query} />
+      {kinds.map((kind) => (
+        <LatestReadingGuidance key={kind} patientId={patientId} kind={kind} />
+      ))}
+      <Row gap="md" canWrap style={styles.tiles}>
+        {kinds.map((kind) => (
+          <LatestReadingTile key={kind} patientId={patientId} kind={kind} />
+        ))}
+      </Row>
+      {actions}
+      <TrendSection patientId={patientId} kinds={kinds} defaultKind={newestReading.kind} />
+      <View>
+        <Row isSpread canWrap>
+          <Text role="heading" variant="heading">
+            {t('readings.recent')}
+          </Text>
+          <Button
+            label={t('readings.seeAll')}
+            variant="link"
+            isCompact
+            onPress={() => navigation.navigate('ReadingHistory', { patientId })}
+          />
+        </Row>
+        <ListGroup>
+          {readings.slice(0, RECENT_READING_COUNT).map((reading) => (
+            <ReadingRow key={reading.id} patientId={patientId} reading={reading} hasDate />
+          ))}
+        </ListGroup>
+      </View>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({ tiles: { alignItems: 'stretch' } });

@@ -1,0 +1,7 @@
+import { useAutomaticUpload } from '../../hooks/uploadQueue';
+
+/** A component of its own, so that changes of the queue do not re-render the navigator. */
+export function QueueUploader() {
+  useAutomaticUpload();
+  return null;
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReadableKinds } from '../../hooks/readings';
+import type { ReadingKind } from '../../services/schema.generated';
+import { EmptyState } from '../common/EmptyState';
+import { QueryContent } from '../common/QueryContent';
+import { ScrollContent } from '../common/ScrollContent';
+
+interface ReadingAccessGateProps {
+  patientId: string;
+  /** Returns a ScrollContent or a list. */
+  children: (kinds: readonly ReadingKind[]) => ReactNode;
+}
+
+/** Renders `children` only while the user may read the patient's readings. */
+export function ReadingAccessGate({ patientId, children }: ReadingAccessGateProps) {
+  const { t } = useTranslation();
+  const query = useReadableKinds(patientId);
+  const kinds = query.data ?? [];
+
+  if (kinds.length > 0) {
+    return children(kinds);
+  }
+  return (
+    <ScrollContent>
+      <QueryContent query={query}>
+        {() => (
+          <EmptyState
+            icon="lock-closed-outline"
+            title={t('errors.forbidden')}
+            message={t('readings.accessRemoved')}
+          />
+        )}
+      </QueryContent>
+    </ScrollContent>
+  );
+}

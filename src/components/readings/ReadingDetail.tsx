@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useReading } from '../../hooks/readings';
+import { useIsCurrentUser } from '../../hooks/session';
+import { EmptyState } from '../common/EmptyState';
+import { QueryPlaceholder } from '../common/QueryContent';
+import { ReadingActions, ReadingUploadStatus } from './ReadingActions';
+import { ReadingFacts, ReadingSummary } from './ReadingFacts';
+import { ReadingGuidance } from './ReadingGuidance';
+
+export function ReadingDetail({ patientId, readingId }: { patientId: string; readingId: string }) {
+  const { t } = useTranslation();
+  const isOwner = useIsCurrentUser(patientId);
+  const { query, reading, isDeleted } = useReading(patientId, readingId);
+
+  if (isDeleted) {
+    return (
+      <EmptyState
+        icon="trash-outline"
+        title={t(isOwner ? 'readings.detail.deleted' : 'readings.detail.unavailable')}
+      />
+    );
+  }
+  if (reading === undefined) {
+    return <QueryPlaceholder query={query} />;
+  }
+  return (
+    <>
+      <ReadingGuidance patientId={patientId} reading={reading} />
+      <ReadingSummary reading={reading} />
+      {isOwner && <ReadingUploadStatus readingId={readingId} />}
+      <ReadingFacts reading={reading} isOwner={isOwner} />
+      {isOwner && <ReadingActions reading={reading} />}
+    </>
+  );
+}

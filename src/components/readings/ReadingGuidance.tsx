@@ -1,0 +1,29 @@
+import { useLatestReading } from '../../hooks/readings';
+import { useIsCurrentUser } from '../../hooks/session';
+import { useQueueEntries } from '../../hooks/uploadQueue';
+import { useNow } from '../../hooks/useNow';
+import type { Reading, ReadingKind } from '../../services/schema.generated';
+import { getGuidance } from '../../utils/readingRules';
+import { GuidanceCard } from './GuidanceCard';
+
+/** Shows guidance for as long as `reading` is dangerous and current. */
+export function ReadingGuidance({ patientId, reading }: { patientId: string; reading: Reading }) {
+  const isOwner = useIsCurrentUser(patientId);
+  const isUnsent = useQueueEntries(patientId).has(reading.id);
+  const guidance = getGuidance(reading, new Date(useNow()));
+
+  return (
+    guidance && <GuidanceCard guidance={guidance} isForRelative={!isOwner} isUnsent={isUnsent} />
+  );
+}
+
+export function LatestReadingGuidance({
+  patientId,
+  kind,
+}: {
+  patientId: string;
+  kind: ReadingKind;
+}) {
+  const { reading } = useLatestReading(patientId, kind);
+  return reading && <ReadingGuidance patientId={patientId} reading={reading} />;
+}

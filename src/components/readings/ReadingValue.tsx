@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { useCurrentUser } from '../../hooks/session';
+import type { FlaggedValues } from '../../services/schema.generated';
+import { formatUnit, formatValue, getKind } from '../../utils/readingFormat';
+import { Row } from '../common/Row';
+import { Text } from '../common/Text';
+
+type Variant = 'value' | 'item';
+
+interface ValueWithUnitProps {
+  value: string;
+  unit: string;
+  variant?: Variant;
+}
+
+export function ValueWithUnit({ value, unit, variant = 'value' }: ValueWithUnitProps) {
+  return (
+    <Row gap="xs" canWrap style={styles.row}>
+      <Text variant={variant}>{value}</Text>
+      <Text variant="caption" color="secondaryText">
+        {unit}
+      </Text>
+    </Row>
+  );
+}
+
+/** Shows the values of a reading or an aggregate in the viewer's units. */
+export function ReadingValue({ values, variant }: { values: FlaggedValues; variant?: Variant }) {
+  const { units } = useCurrentUser();
+  return (
+    <ValueWithUnit
+      value={formatValue(values, units)}
+      unit={formatUnit(getKind(values), units)}
+      variant={variant}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: 'baseline', rowGap: 0 } });

@@ -1,0 +1,169 @@
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
+import { getFailureCode } from '../services/ApiError';
+import { fetchLatestReadings, fetchReading, fetchReadings, fetchTrend } from '../services/readings';
+import {
+  readingKindValues,
+  type Reading,
+  type ReadingKind,
+  type TrendRange,
+} from '../services/schema.generated';
+import { dropLaterPages, readingKeys } from '../store/readingCache';
+import { applyEntries, isDeletion } from '../store/uploadQueue/applyEntries';
+import { uploadQueue } from '../store/uploadQueue/thunks';
+import { FIRST_CURSOR, selectItems } from './pagination';
+import { useIsCurrentUser } from './session';
+import { useAppDispatch } from './store';
+import { useQueueEntries } from './uploadQueue';
+
+const ACCESS_POLL_INTERVAL_MS = 5000;
+
+/** The kinds of the patient's readings that the user may read. They are empty after a 403. */
+export function useReadableKinds(patientId: string) {
+  const isOwner = useIsCurrentUser(patientId);
+  return useQuery({
+    queryKey: readingKeys.forAccess(patientId),
+    queryFn: async ({ signal }): Promise<readonly ReadingKind[]> => {
+      try {
+        return (await fetchLatestReadings(patientId, signal)).kinds;
+      } catch (error) {
+        if (getFailureCode(error) === 'forbidden') {
+          return [];
+        }
+        throw error;
+      }
+    },
+    initialData: isOwner ? readingKindValues : undefined,
+    enabled: !isOwner,
+    refetchInterval: ACCESS_POLL_INTERVAL_MS,
+    gcTime: 0,
+  });
+}
+
+/** Another patient's data leaves memory with its screen, and a 403 checks the access at once. */
+function useAccessPolicy(patientId: string) {
+  const queryClient = useQueryClient();
+
+  function handleError(error: unknown): never {
+    if (getFailureCode(error) === 'forbidden') {
+      void queryClient.invalidateQueries({ queryKey: readingKeys.forAccess(patientId) });
+    }
+    throw error;
+  }
+
+  return { cacheOptions: useIsCurrentUser(patientId) ? {} : { gcTime: 0 }, handleError };
+}
+
+/** `readings` holds the loaded pages with the upload queue applied, newest first. */
+export function useReadings(patientId: string, kind?: ReadingKind) {
+  const { cacheOptions, handleError } = useAccessPolicy(patientId);
+  const entries = useQueueEntries(patientId);
+  const query = useInfiniteQuery({
+    queryKey: readingKeys.forList(patientId, kind),
+    queryFn: ({ pageParam, signal }) =>
+      fetchReadings(patientId, { kind, cursor: pageParam }, signal).catch(handleError),
+    initialPageParam: FIRST_CURSOR,
+    getNextPageParam: (page) => page.next_cursor,
+    select: selectItems,
+    ...cacheOptions,
+  });
+  const readings = useMemo(
+    () => applyEntries(query.data ?? [], entries.values(), kind),
+    [query.data, entries, kind],
+  );
+  return { query, readings };
+}
+
+/** Like `useReadings`, for a screen that loads further pages. They are freed when it closes. */
+export function useReadingHistory(patientId: string, kind?: ReadingKind) {
+  const queryClient = useQueryClient();
+  useEffect(() => () => dropLaterPages(queryClient, patientId), [queryClient, patientId]);
+  return useReadings(patientId, kind);
+}
+
+/** Reads from a list, so that the previous reading takes over after an offline deletion. */
+export function useLatestReading(patientId: string, kind: ReadingKind) {
+  const { query, readings } = useReadings(patientId, kind);
+  const entries = useQueueEntries(patientId);
+  return { query, reading: readings.find(({ id }) => entries.get(id)?.rejection === undefined) };
+}
+
+export function useReading(patientId: string, readingId: string) {
+  const queryClient = useQueryClient();
+  const { handleError } = useAccessPolicy(patientId);
+  const entry = useQueueEntries(patientId).get(readingId);
+  const query = useQuery({
+    queryKey: readingKeys.forDetail(patientId, readingId),
+    queryFn: ({ signal }) => fetchReading(patientId, readingId, signal).catch(handleError),
+    initialData: () =>
+      queryClient
+        .getQueriesData<InfiniteData<{ items: Reading[] }>>({
+          queryKey: readingKeys.forLists(patientId),
+        })
+        .flatMap(([, data]) => (data === undefined ? [] : selectItems(data)))
+        .find(({ id }) => id === readingId),
+    enabled: entry === undefined,
+    staleTime: 0,
+    gcTime: 0,
+  });
+
+  if (entry !== undefined) {
+    return { query, reading: entry.operation.reading, isDeleted: isDeletion(entry) };
+  }
+  return { query, reading: query.data, isDeleted: getFailureCode(query.error) === 'not_found' };
+}
+
+function useTrendOptions(patientId: string, range: TrendRange) {
+  const { cacheOptions, handleError } = useAccessPolicy(patientId);
+  return (kind: ReadingKind) =>
+    queryOptions({
+      queryKey: readingKeys.forTrend(patientId, kind, range),
+      queryFn: ({ signal }) => fetchTrend(patientId, { kind, range }, signal).catch(handleError),
+      ...cacheOptions,
+    });
+}
+
+export function useTrend(patientId: string, kind: ReadingKind, range: TrendRange) {
+  const getOptions = useTrendOptions(patientId, range);
+  return useQuery(getOptions(kind));
+}
+
+/** Keeps a trend of each kind in the cache, so that all of them show offline. */
+export function useTrendPreload(
+  patientId: string,
+  kinds: readonly ReadingKind[],
+  range: TrendRange,
+): void {
+  const getOptions = useTrendOptions(patientId, range);
+  useQueries({ queries: kinds.map(getOptions) });
+}
+
+/** Refetches stale data when the screen gains focus, and returns the handler for pull to refresh. */
+export function useReadingsRefresh(patientId: string): () => Promise<unknown> {
+  const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
+
+  useFocusEffect(
+    useCallback(() => {
+      const queryKey = readingKeys.forPatient(patientId);
+      void queryClient.refetchQueries(
+        { queryKey, type: 'active', stale: true },
+        { cancelRefetch: false },
+      );
+    }, [queryClient, patientId]),
+  );
+
+  return () =>
+    Promise.allSettled([
+      dispatch(uploadQueue()),
+      queryClient.invalidateQueries({ queryKey: readingKeys.forPatient(patientId) }),
+    ]);
+}

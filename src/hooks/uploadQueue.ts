@@ -1,0 +1,118 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../contexts/ConfirmationContext';
+import type { Reading } from '../services/schema.generated';
+import {
+  selectCurrentEntries,
+  selectPendingEntries,
+  selectRejectedEntries,
+  selectWaitingCount,
+} from '../store/uploadQueue/selectors';
+import { enqueueOperations, uploadQueue } from '../store/uploadQueue/thunks';
+import type { Operation, QueueEntry } from '../store/uploadQueue/types';
+import { formatReadingDateTime, formatValueWithUnit } from '../utils/readingFormat';
+import { showToast } from '../utils/toast';
+import { useCurrentUser, useIsCurrentUser } from './session';
+import { useAppDispatch, useAppSelector } from './store';
+import { useIsOnline } from './useIsOnline';
+
+const MIN_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
+const NO_ENTRIES = new Map<string, QueueEntry>();
+
+function subscribeToFocus(listener: () => void) {
+  return focusManager.subscribe(listener);
+}
+
+/** Uploads with exponential backoff, which restarts on an append, a reconnect or a change of focus. */
+export function useAutomaticUpload(): void {
+  const dispatch = useAppDispatch();
+  const hasPendingEntries = useAppSelector((state) => selectPendingEntries(state).length > 0);
+  const appendCount = useAppSelector((state) => state.uploadQueue.appendCount);
+  const isOnline = useIsOnline();
+  const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+
+  useEffect(() => {
+    if (!hasPendingEntries) {
+      return;
+    }
+    let isCancelled = false;
+    let timeoutId: ReturnType<typeof setTimeout>;
+
+    function attemptUpload(retryDelayMs: number) {
+      dispatch(uploadQueue()).catch(() => {
+        if (!isCancelled) {
+          const nextDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+          timeoutId = setTimeout(() => attemptUpload(nextDelayMs), retryDelayMs);
+        }
+      });
+    }
+
+    attemptUpload(MIN_RETRY_DELAY_MS);
+    return () => {
+      isCancelled = true;
+      clearTimeout(timeoutId);
+    };
+  }, [dispatch, hasPendingEntries, appendCount, isOnline, isInForeground]);
+}
+
+export function useUploadStatus() {
+  return {
+    waitingCount: useAppSelector(selectWaitingCount),
+    rejectedEntries: useAppSelector(selectRejectedEntries),
+    hasUnreadableEntries: useAppSelector((state) => state.uploadQueue.hasUnreadableEntries),
+  };
+}
+
+/** Maps reading ids to their queue entries. The map is empty for any patient but the user. */
+export function useQueueEntries(patientId: string): ReadonlyMap<string, QueueEntry> {
+  const entries = useAppSelector(selectCurrentEntries);
+  return useIsCurrentUser(patientId) ? entries : NO_ENTRIES;
+}
+
+/** Returns a function that resolves to whether the operation was stored, and reports a failure. */
+export function useEnqueueOperation() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const userId = useCurrentUser().id;
+
+  return async (operation: Operation): Promise<boolean> => {
+    try {
+      await dispatch(enqueueOperations(userId, [operation]));
+      return true;
+    } catch {
+      showToast({
+        tone: 'danger',
+        title: t('readings.upload.writeFailed'),
+        message: t('readings.upload.writeFailedHint'),
+      });
+      return false;
+    }
+  };
+}
+
+/** Returns a function that asks for confirmation and resolves to whether the reading was deleted. */
+export function useDeleteReading() {
+  const { t } = useTranslation();
+  const { units } = useCurrentUser();
+  const requestConfirmation = useConfirmation();
+  const enqueueOperation = useEnqueueOperation();
+
+  return async (reading: Reading): Promise<boolean> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('readings.deletion.title'),
+      message: t('readings.deletion.message', {
+        value: formatValueWithUnit(reading, units),
+        time: formatReadingDateTime(reading, true),
+      }),
+      confirmLabel: t('readings.deletion.confirm'),
+      isDestructive: true,
+    });
+    const isDeleted = isConfirmed && (await enqueueOperation({ type: 'deleteReading', reading }));
+    if (isDeleted) {
+      showToast({ tone: 'success', title: t('readings.deletion.done') });
+    }
+    return isDeleted;
+  };
+}

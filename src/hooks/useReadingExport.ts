@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { downloadExport } from '../services/readings';
+import { uploadQueue } from '../store/uploadQueue/thunks';
+import { getLocalDate } from '../utils/localTime';
+import { formatNumber } from '../utils/numberFormat';
+import { showErrorToast, showToast } from '../utils/toast';
+import { useAppDispatch } from './store';
+
+/** Uploads the queue and shares the whole history as CSV. The mutation's data is the row count. */
+export function useReadingExport() {
+  const { t } = useTranslation();
+  const { fileSharing } = useAdapters();
+  const dispatch = useAppDispatch();
+
+  return useMutation({
+    mutationFn: async () => {
+      await dispatch(uploadQueue());
+      const file = fileSharing.createFile(
+        `wellnear-readings-${getLocalDate(Date.now())}.csv`,
+        'text/csv',
+      );
+      const count = await downloadExport(file.appendBytes);
+      showToast({
+        tone: 'success',
+        title: t('account.export.ready', { count, countText: formatNumber(count) }),
+      });
+      await file.openShareSheet();
+      return count;
+    },
+    onError: (error) => {
+      showErrorToast(error);
+      fileSharing.deleteFiles();
+    },
+  });
+}

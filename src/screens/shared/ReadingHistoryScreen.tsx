@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/common/Screen';
+import { StackHeader } from '../../components/common/StackHeader';
+import { HistoryList } from '../../components/readings/HistoryList';
+import { ReadingAccessGate } from '../../components/readings/ReadingAccessGate';
+import { useCurrentUser } from '../../hooks/session';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ReadingHistoryScreen({ route }: ScreenProps<'ReadingHistory'>) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { kind, patientId = user.id } = route.params ?? {};
+
+  return (
+    <Screen header={<StackHeader title={t('readings.history.title')} />}>
+      <ReadingAccessGate patientId={patientId}>
+        {(kinds) => <HistoryList patientId={patientId} kinds={kinds} initialKind={kind} />}
+      </ReadingAccessGate>
+    </Screen>
+  );
+}
