@@ -13,8 +13,8 @@ beforeEach(() => {
 });
 
 function formatLines(notification, viewer = buildPatient()) {
-  const { title, message, details = [] } = formatNotification(notification, viewer);
-  return [title, ...message.split('\n'), ...details].map((line) => line.replace(/\s/g, ' '));
+  const { title, message, highlight = [], details = [] } = formatNotification(notification, viewer);
+  return [title, message, highlight, details].flat().map((line) => line.replace(/\s/g, ' '));
 }
 
 describe('appointments', () => {
@@ -35,8 +35,8 @@ describe('appointments', () => {
 
     expect(formatLines(notification, buildDoctorUser())).toEqual([
       'Visit rescheduled',
-      'Maria Alvarez moved a visit.',
-      'New time: Wed, Feb 3, 9:00 AM',
+      'Maria Alvarez moved a visit to a new time.',
+      'Wed, Feb 3, 9:00 AM',
       'Old time: Tomorrow, 11:00 AM',
     ]);
   });
@@ -60,8 +60,8 @@ describe('alerts', () => {
 
     expect(formatLines(alert, buildPatient({ units: 'mmol' }))).toEqual([
       'Low glucose alert',
-      'George Tanaka recorded 3.1 mmol/L.',
-      'Measured: Today, 4:00 PM (their time)',
+      'Check in with George Tanaka.',
+      '3.1 mmol/L · Today, 4:00 PM (their time)',
     ]);
   });
 
@@ -76,8 +76,8 @@ describe('alerts', () => {
 
     expect(formatLines(buildAlert(reading))).toEqual([
       'Very high blood pressure alert',
-      'George Tanaka recorded 185/110 mmHg.',
-      'Measured: Today, 10:00 AM',
+      'Check in with George Tanaka.',
+      '185/110 mmHg · Today, 10:00 AM',
     ]);
   });
 

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import type {
   Notification,
   NotificationAppointment,
+  Reading,
   ReadingAlertNotification,
   ReadingSummaryNotification,
   User,
@@ -16,7 +17,8 @@ type AppointmentNotification = Extract<Notification, { appointment: Notification
 interface NotificationTexts {
   title: string;
   message: string;
-  /** Secondary lines below the message. */
+  /** The time or value that the notification is about. */
+  highlight?: string;
   details?: string[];
   actionLabel: string;
 }
@@ -30,9 +32,9 @@ function formatAppointmentNotification(
   return {
     title: t(`notifications.${type}.title`),
     message: t(`notifications.${type}.message`, {
-      name: name ?? t('notifications.formerUser'),
-      time: formatClinicDateTime(starts_at, appointment.time_zone),
+      name: name ?? t('visits.formerUser'),
     }),
+    highlight: formatClinicDateTime(starts_at, appointment.time_zone),
     details: listAppointmentDetails(notification),
     actionLabel: t('notifications.viewVisit'),
   };
@@ -53,6 +55,10 @@ function listAppointmentDetails(notification: AppointmentNotification): string[]
   return [];
 }
 
+function formatReading(reading: Reading, viewer: User): string {
+  return `${formatValueWithUnit(reading, viewer.units)} · ${formatReadingDateTime(reading)}`;
+}
+
 function formatAlert(
   { patient, reading }: ReadingAlertNotification,
   viewer: User,
@@ -60,11 +66,8 @@ function formatAlert(
   const flag = reading.flag === 'low' ? 'low' : 'very_high';
   return {
     title: t(`notifications.reading_alert.${flag}.${reading.kind}`),
-    message: t('notifications.reading_alert.message', {
-      name: patient.name,
-      value: formatValueWithUnit(reading, viewer.units),
-    }),
-    details: [t('notifications.reading_alert.time', { time: formatReadingDateTime(reading) })],
+    message: t('notifications.reading_alert.message', { name: patient.name }),
+    highlight: formatReading(reading, viewer),
     actionLabel: t('notifications.viewReading'),
   };
 }
@@ -82,10 +85,7 @@ function formatSummary(summary: ReadingSummaryNotification, viewer: User): Notif
   const count = readings.length;
   const lines = readings
     .slice(0, MAX_LISTED_READINGS)
-    .map(
-      (reading) =>
-        `${formatValueWithUnit(reading, viewer.units)} · ${formatReadingDateTime(reading)}`,
-    );
+    .map((reading) => formatReading(reading, viewer));
   return {
     title: t(`notifications.reading_summary.${has_more_readings ? 'truncatedTitle' : 'title'}`, {
       count,

@@ -18,13 +18,14 @@ const NOTICE_DURATION_MS = 10_000;
 export function NoticeCard({ notice }: { notice: Notice }) {
   const { notification, pendingCount, isUrgent, closeNotice, closeAllNotices } = notice;
   const { t } = useTranslation();
-  const { title, message, actionLabel } = formatNotification(notification, useCurrentUser());
+  const user = useCurrentUser();
+  const { title, message, highlight, actionLabel } = formatNotification(notification, user);
   const openNotification = useOpenNotification();
   const handleTimeout = useEffectEvent(closeNotice);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+    AccessibilityInfo.announceForAccessibility([title, message, highlight].join('\n'));
+  }, [title, message, highlight]);
 
   useEffect(() => {
     if (isUrgent) {

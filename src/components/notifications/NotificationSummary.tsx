@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/session';
+import { useNow } from '../../hooks/useNow';
 import type { Notification } from '../../services/schema.generated';
-import { formatDateTime } from '../../utils/dateFormat';
 import { formatNotification } from '../../utils/notificationFormat';
+import { formatAge } from '../../utils/readingFormat';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
+import { FLAG_APPEARANCE } from '../readings/readingAppearance';
 
 function getAppearance(notification: Notification): { icon: IconName; tone: Tone } {
   switch (notification.type) {
@@ -21,9 +23,7 @@ function getAppearance(notification: Notification): { icon: IconName; tone: Tone
     case 'appointment_reminder':
       return { icon: 'alarm', tone: 'info' };
     case 'reading_alert':
-      return notification.reading.flag === 'low'
-        ? { icon: 'arrow-down', tone: 'violet' }
-        : { icon: 'warning', tone: 'danger' };
+      return FLAG_APPEARANCE[notification.reading.flag];
     case 'reading_summary':
       return { icon: 'time', tone: 'warning' };
     case 'invite_accepted':
@@ -41,22 +41,26 @@ interface NotificationSummaryProps {
 
 /** The content that an inbox entry and a notice share. */
 export function NotificationSummary({ notification, trailing }: NotificationSummaryProps) {
-  const { title, message, details = [] } = formatNotification(notification, useCurrentUser());
+  const now = useNow();
+  const user = useCurrentUser();
+  const { title, message, highlight, details = [] } = formatNotification(notification, user);
+  const { icon, tone } = getAppearance(notification);
 
   return (
     <>
       <Row gap="md">
-        <IconTile {...getAppearance(notification)} size={40} />
+        <IconTile icon={icon} tone={tone} size={40} />
         <View style={styles.titles}>
           <Text variant="item">{title}</Text>
           <Text variant="caption" color="secondaryText">
-            {formatDateTime(notification.created_at)}
+            {formatAge(notification.created_at, now)}
           </Text>
         </View>
         {trailing}
       </Row>
       <View style={styles.texts}>
         <Text>{message}</Text>
+        {highlight !== undefined && <Text variant="item">{highlight}</Text>}
         {details.length > 0 && <Text color="secondaryText">{details.join('\n')}</Text>}
       </View>
     </>

@@ -1,7 +1,7 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Animated, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, shadows, spacing } from '../../constants/theme';
+import { colors, radius, shadows, spacing } from '../../constants/theme';
 
 const SLIDE_DISTANCE = 120;
 
@@ -32,6 +32,9 @@ const styles = StyleSheet.create({
     right: spacing.md,
     maxHeight: '75%',
     borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
 });

@@ -45,7 +45,11 @@ export function useMarkNotificationsRead() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: markNotificationsRead,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: notificationKeys.all }),
+    onSuccess: async () => {
+      // Invalidation alone would keep the result of a first fetch that started before the change.
+      await queryClient.cancelQueries({ queryKey: notificationKeys.all });
+      await queryClient.invalidateQueries({ queryKey: notificationKeys.all });
+    },
   });
 }
 

@@ -38,10 +38,10 @@ it.each([
   expect(screen.getByText(title)).toBeVisible();
 });
 
-it('shows an alert before a newer reminder', async () => {
+it('shows an alert before newer notifications', async () => {
   const { deliverByPoll } = await renderWithNotifications();
 
-  await deliverByPoll(buildAppointmentNotification(), buildAlert());
+  await deliverByPoll(buildAppointmentNotification(), buildCancellation(), buildAlert());
 
   expect(screen.getByText('Low glucose alert')).toBeVisible();
   expect(screen.queryByText('Visit reminder')).toBeNull();

@@ -42,7 +42,8 @@ export function useCurrentNotice(): Notice | undefined {
   }
 
   const pendingItems = items.filter(({ id, read_at }) => !read_at && !closedIds.includes(id));
-  const urgentItem = pendingItems.find(isUrgent);
+  const urgentItem =
+    pendingItems.find(({ type }) => type === 'reading_alert') ?? pendingItems.find(isUrgent);
   const notification = urgentItem ?? pendingItems[0];
   const closeItems = (closedItems: Notification[]) =>
     storeClosedIds([...closedItems.map(({ id }) => id), ...closedIds].slice(0, MAX_STORED_IDS));

@@ -13,23 +13,22 @@ export const notifications = {
   viewReadings: 'View readings',
   viewSharing: 'View sharing',
   open: 'Open',
-  formerUser: 'Former user',
   empty: {
     title: 'No notifications yet',
     patient: 'Visit reminders and alerts from family who share with you will appear here.',
     doctor: 'New bookings and cancellations will appear here.',
     action: 'Choose what you hear about',
   },
-  appointment_booked: { title: 'New booking', message: '{{name}} booked a visit.\n{{time}}' },
+  appointment_booked: { title: 'New booking', message: '{{name}} booked a visit.' },
   appointment_rescheduled: {
     title: 'Visit rescheduled',
-    message: '{{name}} moved a visit.\nNew time: {{time}}',
+    message: '{{name}} moved a visit to a new time.',
   },
   appointment_cancelled: {
     title: 'Visit cancelled',
-    message: '{{name}} cancelled a visit.\n{{time}}',
+    message: '{{name}} cancelled a visit.',
   },
-  appointment_reminder: { title: 'Visit reminder', message: 'Your visit with {{name}}\n{{time}}' },
+  appointment_reminder: { title: 'Visit reminder', message: 'Your visit with {{name}}' },
   previousTime: 'Old time: {{time}}',
   cancelReason: 'Reason: {{reason}}',
   cancelledLater: 'This visit has since been cancelled.',
@@ -37,8 +36,7 @@ export const notifications = {
   reading_alert: {
     low: { glucose: 'Low glucose alert', bp: 'Low blood pressure alert' },
     very_high: { glucose: 'Very high glucose alert', bp: 'Very high blood pressure alert' },
-    message: '{{name}} recorded {{value}}.',
-    time: 'Measured: {{time}}',
+    message: 'Check in with {{name}}.',
   },
   reading_summary: {
     title_one: '{{count}} earlier {{flags}} reading',
@@ -91,14 +89,14 @@ export const notifications = {
     systemHint: 'Opens your phone’s settings',
     cancellations: 'Cancellations',
     cancellationsHint: {
-      patient: 'Always on, so you never travel to a cancelled visit',
-      doctor: 'Always on, so you know when a time is free again',
+      patient: 'Always on, to save you a wasted trip',
+      doctor: 'Always on, so you aren’t left waiting',
     },
     notify_appointment_reminders: {
       title: 'Visit reminders',
-      hint: '24 hours and 1 hour before each visit',
+      hint: 'A day and an hour before',
     },
-    notify_bookings: { title: 'Bookings', hint: 'When a patient books or moves a visit' },
+    notify_bookings: { title: 'Bookings', hint: 'New and rescheduled visits' },
     notify_low_readings: {
       title: 'Low readings',
       hint: 'When their glucose or blood pressure is low',
