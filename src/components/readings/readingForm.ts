@@ -5,9 +5,10 @@ import {
   type Reading,
   type ReadingKind,
 } from '../../services/schema.generated';
+import { phoneLocale } from '../../utils/locale';
 import { getUtcOffsetMinutes } from '../../utils/localTime';
-import { formatValue } from '../../utils/readingFormat';
 import {
+  convertFromMgdl,
   convertToMgdl,
   getFlag,
   parseDecimal,
@@ -47,7 +48,7 @@ export function getReadingFormDefaults(
 ): ReadingFormValues {
   return {
     kind,
-    glucose_mgdl: reading?.kind === 'glucose' ? formatValue(reading, units) : '',
+    glucose_mgdl: reading?.glucose_mgdl ? formatGlucoseInput(reading.glucose_mgdl, units) : '',
     systolic: reading?.systolic?.toString() ?? '',
     diastolic: reading?.diastolic?.toString() ?? '',
     pulse: reading?.pulse?.toString() ?? '',
@@ -117,4 +118,10 @@ function parseValues(values: ReadingFormValues, units: GlucoseUnits) {
 /** NaN is outside every limit, so text that is no number gets the limit's message. */
 function parseNumber(text: string): number {
   return parseDecimal(text) ?? NaN;
+}
+
+/** Uses ASCII digits in every locale, since `parseDecimal` accepts no others. */
+function formatGlucoseInput(glucoseMgdl: number, units: GlucoseUnits): string {
+  const text = convertFromMgdl(glucoseMgdl, units).toFixed(units === 'mmol' ? 1 : 0);
+  return phoneLocale.decimalSeparator === ',' ? text.replace('.', ',') : text;
 }
