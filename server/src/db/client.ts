@@ -13,6 +13,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // The server cannot call `pool.end`, which drops the queued query that completes the last job.
+    allowExitOnIdle: true,
     // JIT compilation takes longer than any of our queries.
     options: '-c timezone=UTC -c jit=off',
   });
@@ -20,5 +22,16 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const logError = (error: Error) => logger.error({ error }, 'Database connection failed');
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
-  return drizzle(pool);
+
+  const db = drizzle(pool);
+  // On a pool, Drizzle never releases the connection when BEGIN fails.
+  db.transaction = async (runQueries, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client).transaction(runQueries, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }

@@ -1,14 +1,19 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { isDatabaseUnavailable } from '../db/errors.js';
 import { ApiError } from './errors.js';
 
 // Express and its body parsers report a bad request as an error with a 4xx `status`.
 const clientErrorSchema = z.object({ status: z.number().min(400).max(499) });
+const abortedDownloadSchema = z.object({ code: z.literal('ERR_STREAM_PREMATURE_CLOSE') });
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError('database_unavailable', 'The database is unreachable or overloaded');
   }
   const clientError = clientErrorSchema.safeParse(error);
   if (!clientError.success) {
@@ -23,6 +28,9 @@ function convertToApiError(error: unknown): ApiError {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   // Express recognizes an error handler by its four parameters.
   return (error: unknown, _request, response, _next) => {
+    if (response.destroyed && abortedDownloadSchema.safeParse(error).success) {
+      return;
+    }
     const { status, code, message, details } = convertToApiError(error);
     if (status >= 500) {
       logger.error({ error }, 'Request failed');

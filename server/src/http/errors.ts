@@ -44,6 +44,7 @@ const STATUS_BY_ERROR_CODE = {
   doctor_unavailable: 422,
   rate_limited: 429,
   internal_error: 500,
+  database_unavailable: 503,
   mail_unavailable: 503,
 };
 

@@ -4,6 +4,7 @@ import { notifyBooking, sendReminder } from '../modules/appointments/jobs.js';
 import { deliverPush } from '../modules/notifications/push-delivery.js';
 import { dailyJobs } from './daily-jobs.js';
 import { payloadSchemas, type JobName } from './queue.js';
+import { unlockStaleJobs } from './stale-locks.js';
 
 type JobHandler = (context: Context, payload: unknown) => Promise<void>;
 
@@ -17,7 +18,11 @@ const queuedJobs: Record<JobName, JobHandler> = {
 };
 
 export function createTaskList(dependencies: Dependencies) {
-  const handlers: Record<string, JobHandler> = { ...dailyJobs, ...queuedJobs };
+  const handlers: Record<string, JobHandler> = {
+    ...dailyJobs,
+    ...queuedJobs,
+    unlock_stale_jobs: unlockStaleJobs,
+  };
   return mapValues(handlers, (runJob, jobName) => async (payload: unknown) => {
     try {
       await runJob(createContext(dependencies), payload);

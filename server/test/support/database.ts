@@ -26,11 +26,28 @@ export async function dumpDatabase({ db }: TestServer) {
   return rows.map((row) => row.stored_row).join('\n');
 }
 
-function countBlockedQueries({ db }: TestServer) {
-  return db.$count(
-    sql`pg_stat_activity`,
-    sql`datname = current_database() and wait_event_type = 'Lock'`,
+function waitForBlockedQueries({ db }: TestServer, expectedCount: number) {
+  const isBlocked = sql`datname = current_database() and wait_event_type = 'Lock'`;
+  return vi.waitUntil(
+    async () => (await db.$count(sql`pg_stat_activity`, isBlocked)) === expectedCount,
+    { timeout: 10_000 },
   );
+}
+
+/**
+ * Blocks `startOperation` at its write to `tableName`, runs `injectFault`, then unblocks it.
+ * Returns the operation's settled result.
+ */
+export async function interruptWrite(server: TestServer, tableName, startOperation, injectFault) {
+  let results;
+  await server.db.transaction(async (tx) => {
+    await tx.execute(`lock table ${tableName} in share mode`);
+    results = Promise.allSettled([startOperation()]);
+    await waitForBlockedQueries(server, 1);
+    await injectFault();
+  });
+  const [result] = await results;
+  return result;
 }
 
 /**
@@ -43,9 +60,7 @@ export async function runInLockOrder(server: TestServer, acquireLock, operations
     await acquireLock(tx);
     for (const operation of operations) {
       results.push(Promise.resolve(operation()));
-      await vi.waitUntil(async () => (await countBlockedQueries(server)) === results.length, {
-        timeout: 10_000,
-      });
+      await waitForBlockedQueries(server, results.length);
     }
   });
   return Promise.all(results);

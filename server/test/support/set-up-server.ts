@@ -1,4 +1,5 @@
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, afterEach, beforeEach, expect } from 'vitest';
+import { findDisallowedLogLines } from './log-allowlist.js';
 import { startTestServer } from './test-server.js';
 
 /**
@@ -15,6 +16,7 @@ export async function setUpServer() {
       console.error(server.logLines.filter((line) => line.includes('"error"')).join('')),
     );
   });
+  afterEach(() => expect(findDisallowedLogLines(server.logLines)).toEqual([]));
   afterAll(() => server.close());
 
   return server;

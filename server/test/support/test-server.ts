@@ -56,6 +56,7 @@ export async function startTestServer(createRequestHandler = createApp) {
     ...dependencies,
     url,
     databaseUrl,
+    smtpUrl: inbox.smtpUrl,
     mails,
     logLines,
     pushSender,

@@ -13,6 +13,7 @@ export const errors = {
   payload_too_large: 'That file is too large.',
   invalid_input: 'Please check what you entered.',
   rate_limited: 'Too many tries. Please wait a while and try again.',
+  database_unavailable: 'Wellnear isn’t available right now. Please try again in a few minutes.',
   mail_unavailable:
     'We couldn’t send the e-mail. Check the address, or try again in a few minutes.',
   invalid_login_code:
