@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createPreviewApp } from '../../server/dev/preview-app';
+import { findDisallowedLogLines } from '../../server/test/support/log-allowlist';
 import { startTestServer } from '../../server/test/support/test-server';
 import { signIn } from './actions';
 
@@ -38,6 +39,7 @@ export const test = baseTest.extend({
     await workerServer.resetState();
     workerServer.clock.setTime(START_TIME);
     await provide(workerServer);
+    expect(findDisallowedLogLines(workerServer.logLines)).toEqual([]);
   },
 
   /**

@@ -1,7 +1,8 @@
 import type { Appointment, AppointmentStatus, Slot } from '../services/schema.generated';
 
 /** The status, with `booked` divided by the current time. */
-export type AppointmentPhase = AppointmentStatus | 'in_progress' | 'awaiting_confirmation';
+export type AppointmentPhase =
+  AppointmentStatus | 'in_progress' | 'awaiting_confirmation' | 'unconfirmed';
 
 /** A null `deadline` means that the server does not offer the action. */
 export function isBeforeDeadline(deadline: string | null, now: number): boolean {
@@ -17,11 +18,16 @@ export function isBookable(slot: Slot, now: number): boolean {
 }
 
 export function getAppointmentPhase(
-  appointment: Pick<Appointment, 'status' | 'starts_at' | 'ends_at'>,
+  appointment: Pick<Appointment, 'status' | 'starts_at' | 'ends_at'> &
+    Partial<Pick<Appointment, 'doctor'>>,
   now: number,
 ): AppointmentPhase {
   if (appointment.status !== 'booked' || !hasStarted(appointment, now)) {
     return appointment.status;
   }
-  return now < Date.parse(appointment.ends_at) ? 'in_progress' : 'awaiting_confirmation';
+  if (now < Date.parse(appointment.ends_at)) {
+    return 'in_progress';
+  }
+  // A deleted doctor can never record the outcome.
+  return appointment.doctor === null ? 'unconfirmed' : 'awaiting_confirmation';
 }

@@ -38,6 +38,7 @@ export function buildAppointment({ starts_at, ...overrides } = {}): Appointment 
     completed_at: null,
     ratable_until: null,
     rating: null,
+    sharing: null,
     ...overrides,
   };
 }

@@ -39,6 +39,8 @@ export function TextBox({
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.accent}
         maxFontSizeMultiplier={2}
+        // A multiline input then grows, and iOS scrolls the form to keep the caret above the keyboard.
+        scrollEnabled={false}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multiline, style]}

@@ -67,6 +67,12 @@ export function RatingForm({ appointment, onRemove }: RatingFormProps) {
         <Divider />
         <StarsField control={control} name="stars" label={t('visits.rating.prompt')} />
       </Card>
+      <Banner
+        tone="info"
+        icon="eye-outline"
+        title={t('visits.rating.publicTitle', { name: authorName })}
+        message={t('visits.rating.publicMessage')}
+      />
       <Card>
         <TextField
           control={control}
@@ -82,12 +88,6 @@ export function RatingForm({ appointment, onRemove }: RatingFormProps) {
           maxLength={MAX_FEEDBACK_LENGTH}
         />
       </Card>
-      <Banner
-        tone="info"
-        icon="eye-outline"
-        title={t('visits.rating.publicTitle', { name: authorName })}
-        message={t('visits.rating.publicMessage')}
-      />
       {rating && (
         <Button
           label={t('visits.rating.remove.action')}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
+import { getAppointmentPhase } from '../../utils/appointmentState';
 import { formatDate } from '../../utils/dateFormat';
 import { getLocalDate } from '../../utils/localTime';
 import { Text } from '../common/Text';
@@ -8,15 +9,15 @@ import type { VisitProps } from './visitProps';
 export function DateTile({ appointment, now }: VisitProps) {
   const date = getLocalDate(appointment.starts_at, appointment.time_zone);
   const year = date.slice(0, 4);
-  const isBooked = appointment.status === 'booked';
-  const captionColor = isBooked ? 'onPrimary' : 'secondaryText';
+  const isUpcoming = ['booked', 'in_progress'].includes(getAppointmentPhase(appointment, now));
+  const captionColor = isUpcoming ? 'onPrimary' : 'secondaryText';
 
   return (
-    <View style={[styles.tile, isBooked && styles.booked]}>
+    <View style={[styles.tile, isUpcoming && styles.upcoming]}>
       <Text variant="caption" color={captionColor}>
         {formatDate(date, 'month')}
       </Text>
-      <Text variant="heading" color={isBooked ? 'onPrimary' : 'text'}>
+      <Text variant="heading" color={isUpcoming ? 'onPrimary' : 'text'}>
         {formatDate(date, 'day')}
       </Text>
       <Text variant="caption" color={captionColor}>
@@ -37,5 +38,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  booked: { borderColor: colors.primary, backgroundColor: colors.primary },
+  upcoming: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

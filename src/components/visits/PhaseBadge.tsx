@@ -8,6 +8,7 @@ const PHASE_TONES: Record<AppointmentPhase, Tone> = {
   booked: 'info',
   in_progress: 'violet',
   awaiting_confirmation: 'warning',
+  unconfirmed: 'neutral',
   completed: 'success',
   no_show: 'danger',
   cancelled_patient: 'neutral',

@@ -112,6 +112,14 @@ describe('past appointments', () => {
     expect(screen.getByText('Book a visit')).toBeVisible();
   });
 
+  it('do not await the confirmation of a deleted doctor', async () => {
+    await renderVisits([buildPastAppointment({ status: 'booked', doctor: null, doctor_id: null })]);
+
+    await chooseOption('Past');
+
+    expect(screen.getByText('Not confirmed')).toBeVisible();
+  });
+
   it('offer no booking with a deleted doctor', async () => {
     await renderVisits([buildPastAppointment({ doctor: null, doctor_id: null })]);
 
