@@ -26,6 +26,11 @@ function createProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     testEnvironment: '<rootDir>/test/environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
+    // The source that Metro bundles. In the CommonJS build, Babel does not recognize the worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: [
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',

@@ -1,7 +1,13 @@
+import { notifications } from '../../server/src/modules/notifications/tables';
 import { createPatient } from '../../server/test/factories/users';
 import { chooseOption, fillField, getVisibleText, openTab, pressButton } from '../support/actions';
 import { addBloodPressure, addGlucose, openHealth, swipeLeft } from '../support/readings';
 import { captureScreen, scrollToTop, test, TEST_LOGINS } from '../support/screenshots';
+
+// An unread notification would cover the top of the screen.
+test.beforeEach(async ({ server }) => {
+  await server.db.update(notifications).set({ read_at: server.clock.getCurrentTime() });
+});
 
 test('health and charts', async ({ openApp }) => {
   const page = await openHealth(openApp, TEST_LOGINS.patient);
@@ -88,6 +94,7 @@ test('very high values on a narrow grayscale screen', async ({ openApp, server }
   const page = await openHealth(openApp, patient, { viewport: { width: 320, height: 690 } });
   await page.addStyleTag({ content: 'html { filter: grayscale(1) }' });
   await addGlucose(page, '13.9');
+  await pressButton(page, 'Dismiss');
   await addBloodPressure(page, '188', '121');
   await captureScreen(page, 'reading-guidance-high');
   await pressButton(page, 'Edit reading');

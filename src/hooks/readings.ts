@@ -59,7 +59,10 @@ function useAccessPolicy(patientId: string) {
     throw error;
   }
 
-  return { cacheOptions: useIsCurrentUser(patientId) ? {} : { gcTime: 0 }, handleError };
+  return {
+    cacheOptions: useIsCurrentUser(patientId) ? {} : { gcTime: 0, staleTime: 0 },
+    handleError,
+  };
 }
 
 /** `readings` holds the loaded pages with the upload queue applied, newest first. */

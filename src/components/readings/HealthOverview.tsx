@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReadings, useReadingsRefresh } from '../../hooks/readings';
-import { useQueueEntries } from '../../hooks/uploadQueue';
+import { useIsCurrentUser } from '../../hooks/session';
+import { useUploadStatus } from '../../hooks/uploadQueue';
 import type { ReadingKind } from '../../services/schema.generated';
 import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
@@ -37,7 +38,8 @@ export function HealthOverview(props: HealthOverviewProps) {
   const navigation = useNavigation();
   const { query, readings } = useReadings(patientId);
   const refreshReadings = useReadingsRefresh(patientId);
-  const hasQueuedReadings = useQueueEntries(patientId).size > 0;
+  const isOwner = useIsCurrentUser(patientId);
+  const hasUploadBanner = useUploadStatus().waitingCount > 0 && isOwner;
   const [newestReading] = readings;
 
   if (newestReading === undefined) {
@@ -53,7 +55,7 @@ export function HealthOverview(props: HealthOverviewProps) {
     <ScrollContent onRefresh={refreshReadings}>
       {header}
       {/* The upload banner already shows that the phone is offline. */}
-      {!hasQueuedReadings && <StaleDataBanner query={query} />}
+      {!hasUploadBanner && <StaleDataBanner query={query} />}
       <IncompleteListBanner query={query} />
       {kinds.map((kind) => (
         <LatestReadingGuidance key={kind} patientId={patientId} kind={kind} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReadableKinds } from '../../hooks/readings';
 import type { ReadingKind } from '../../services/schema.generated';
@@ -19,7 +19,8 @@ export function ReadingAccessGate({ patientId, children }: ReadingAccessGateProp
   const kinds = query.data ?? [];
 
   if (kinds.length > 0) {
-    return children(kinds);
+    // A change of scope remounts the content, which then refetches.
+    return <Fragment key={kinds.join()}>{children(kinds)}</Fragment>;
   }
   return (
     <ScrollContent>

@@ -31,7 +31,11 @@ export function ValueInput({ control, name, unit, onChangeText, ...inputProps }:
       <Text variant="label" isCentered>
         {label}
       </Text>
-      <View style={styles.inputContainer}>
+      <View>
+        {/* Sizes the input for three digits at any text size, and so decides when columns wrap. */}
+        <Text aria-hidden variant="value" style={styles.spacer}>
+          000
+        </Text>
         <TextBox
           ref={ref}
           aria-label={label}
@@ -42,7 +46,7 @@ export function ValueInput({ control, name, unit, onChangeText, ...inputProps }:
           inputMode="numeric"
           selectTextOnFocus
           style={styles.input}
-          frameStyle={styles.frame}
+          frameStyle={[StyleSheet.absoluteFill, styles.frame]}
           {...inputProps}
         />
       </View>
@@ -55,13 +59,13 @@ export function ValueInput({ control, name, unit, onChangeText, ...inputProps }:
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, minWidth: '30%', gap: spacing.xs },
-  // The texts alone decide the column's width, and thus when the columns wrap.
-  inputContainer: { width: 0, minWidth: '100%' },
+  spacer: { opacity: 0, paddingVertical: spacing.lg },
   frame: { paddingHorizontal: 0 },
   input: {
     fontFamily: typography.value.fontFamily,
     fontSize: typography.value.fontSize,
     textAlign: 'center',
-    paddingVertical: spacing.lg,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
   },
 });

@@ -13,7 +13,7 @@ export function ChartLegend({ kind, trend }: { kind: ReadingKind; trend: Trend }
   const markedFlags: Flag[] = hasBuckets ? ['low', 'very_high'] : ['low', 'high', 'very_high'];
 
   return (
-    <Row aria-hidden gap="md" canWrap style={styles.legend}>
+    <Row aria-hidden canWrap style={styles.legend}>
       {kind === 'bp' &&
         SERIES_BY_KIND.bp.map(({ name, color }) => (
           <LegendItem key={name} label={t(`readings.fields.${name}`)} color={color} shape="line" />
@@ -33,4 +33,6 @@ export function ChartLegend({ kind, trend }: { kind: ReadingKind; trend: Trend }
   );
 }
 
-const styles = StyleSheet.create({ legend: { justifyContent: 'center', rowGap: spacing.xs } });
+const styles = StyleSheet.create({
+  legend: { justifyContent: 'center', gap: spacing.xs, columnGap: spacing.md },
+});

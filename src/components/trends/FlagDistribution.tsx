@@ -33,7 +33,7 @@ export function FlagDistribution({ statistics }: { statistics: ReadingStatistics
           <View key={flag} style={[styles.segment, { flexGrow: count, backgroundColor: color }]} />
         ))}
       </View>
-      <Row gap="md" canWrap style={styles.legend}>
+      <Row canWrap style={styles.legend}>
         {segments.map(({ flag, count, color }) => (
           <LegendItem
             key={flag}
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.md, paddingVertical: spacing.lg },
   bar: { flexDirection: 'row', gap: 2, borderRadius: radius.pill, overflow: 'hidden' },
   segment: { minWidth: 4, height: 12 },
-  legend: { rowGap: spacing.xs },
+  legend: { gap: spacing.xs, columnGap: spacing.md },
 });

@@ -8,7 +8,7 @@ import { getItemTime, getItemValues, type Scales, type Series, type TrendItem } 
 const RANGE_BAR_OPACITY = 0.22;
 const MAX_SPARSE_ITEM_COUNT = 35;
 const SPARSE_SIZES = { dotRadius: 4, lineWidth: 2, barWidth: 6 };
-const DENSE_SIZES = { dotRadius: 2.75, lineWidth: 1.25, barWidth: 2.25 };
+const DENSE_SIZES = { dotRadius: 2.4, lineWidth: 1.25, barWidth: 2.25 };
 const MEAN_LINE_WIDTH = 2;
 const EXTREME_DOT_RADIUS = 3.25;
 const SELECTED_DOT_RADIUS = 6.5;

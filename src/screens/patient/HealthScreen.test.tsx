@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-import { advanceTime, openTab, pressButton, setOnline } from '../../../test/actions';
+import { advanceTime, pressButton, setOnline } from '../../../test/actions';
 import { buildPatient } from '../../../test/factories/accounts';
 import {
   buildBloodPressure,

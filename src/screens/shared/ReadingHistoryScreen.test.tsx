@@ -79,6 +79,18 @@ describe('of another patient', () => {
     expect((await listStoredTexts()).join()).not.toContain(reading.id);
   });
 
+  it('removes the readings of a kind that leaves the scope', async () => {
+    const readings = [buildReading(), buildBloodPressure()];
+    const readableKinds = ['glucose', 'bp'];
+    await renderHistory({ readings, readableKinds }, OTHER_PATIENT);
+
+    readings.pop();
+    readableKinds.pop();
+    await advanceTime(8000);
+
+    expect(listRowLabels()).toEqual(['Glucose, 110 mg/dL, Normal, 8:00 AM']);
+  });
+
   it('shows "Access removed" within 5 s of a revocation', async () => {
     const { api } = await renderHistory({ readings: [buildReading()] }, OTHER_PATIENT);
     revokeAccess(api);
