@@ -35,13 +35,18 @@ async function runAdminQuery(text: string, values?: string[]): Promise<pg.QueryR
   }
 }
 
-export async function createDatabaseIfAbsent(name: string, template = 'template0'): Promise<void> {
+/** Returns whether it created the database. */
+export async function createDatabaseIfAbsent(
+  name: string,
+  template = 'template0',
+): Promise<boolean> {
   const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [name]);
   if (rowCount === 0) {
     await runAdminQuery(
       `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template ${pg.escapeIdentifier(template)}`,
     );
   }
+  return rowCount === 0;
 }
 
 export async function dropDatabase(name: string): Promise<void> {
