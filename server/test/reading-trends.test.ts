@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { getStatistics } from '../src/modules/readings/trends/statistics.js';
+import { getSummariesByOwner } from '../src/modules/readings/trends/aggregates.js';
 import { buildSeries, createReadings } from './factories/readings.js';
 import { createPatient } from './factories/users.js';
 import { setUpServer } from './support/set-up-server.js';
@@ -189,15 +189,15 @@ describe('statistics', () => {
     expect(statistics.mean.pulse).toBe(70);
   });
 
-  it('keeps the statistics of several patients apart', async () => {
+  it('keeps the summaries of several patients apart', async () => {
     const [first, second] = [await createPatient(server), await createPatient(server)];
     await createReadings(server, first, [{ glucose_mgdl: 100 }, { kind: 'bp' }]);
     await createReadings(server, second, [{ glucose_mgdl: 120 }]);
     const filter = { ownerIds: [first.id, second.id], kind: 'glucose' };
 
-    const statistics = await getStatistics(server.db, filter);
+    const summaries = await getSummariesByOwner(server.db, filter);
 
-    expect(statistics).toMatchObject({
+    expect(summaries).toMatchObject({
       [first.id]: { reading_count: 1, mean: { glucose_mgdl: 100 } },
       [second.id]: { reading_count: 1, mean: { glucose_mgdl: 120 } },
     });

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import type { Context } from '../../src/dependencies.js';
 import type { UserContext } from '../../src/http/route.js';
 import { appointments } from '../../src/modules/appointments/tables.js';
-import { recalculateScore } from '../../src/modules/ratings/score.js';
+import { recalculateScores } from '../../src/modules/ratings/score.js';
 import { ratings } from '../../src/modules/ratings/tables.js';
 import { addLocalDays, getInstant, getLocalDate } from '../../src/utils/local-time.js';
 import { pickCyclic } from './cycle.js';
@@ -75,7 +75,7 @@ export async function seedRatings(context: Context, doctors: DemoDoctor[], autho
       await context.db.transaction(async (tx) => {
         await tx.insert(appointments).values(completedAppointments);
         await tx.insert(ratings).values(doctorRatings);
-        await recalculateScore(tx, doctor.id, context.now);
+        await recalculateScores(tx, [doctor.id], context.now);
       });
     }
   }

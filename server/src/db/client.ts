@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { runTransaction } from './statements.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -28,7 +29,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   db.transaction = async (runQueries, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client).transaction(runQueries, config);
+      return await runTransaction(client, runQueries, config);
     } finally {
       client.release();
     }

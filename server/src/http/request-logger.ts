@@ -1,11 +1,13 @@
-import type { RequestHandler } from 'express';
+import type { IRoute, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-/** Logs the path without the query string, which can hold coordinates, search text or a token. */
+/** Logs the pattern of the matched route, since a URL can hold coordinates, search text or a token. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return ({ method, path }, response, next) => {
+  return (request, response, next) => {
     const startTime = performance.now();
     response.on('finish', () => {
+      const { method } = request;
+      const path = (request.route as IRoute | undefined)?.path;
       const durationMs = Math.round(performance.now() - startTime);
       logger.info({ method, path, status: response.statusCode, durationMs }, 'Request completed');
     });

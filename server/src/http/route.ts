@@ -79,6 +79,7 @@ function applyContract<HandlerContext, Input extends InputSchemas, Result>(
   handler: Handler<HandlerContext, Input, Result>,
 ) {
   const inputSchema: z.ZodObject<Input> = z.object(contract.input);
+  const outputSchema = contract.output && z.compile(contract.output);
 
   return async (context: HandlerContext, request: Request, response: Response) => {
     const input = inputSchema.safeParse(request, { error: getIssueMessage });
@@ -90,10 +91,10 @@ function applyContract<HandlerContext, Input extends InputSchemas, Result>(
       response.type(contract.downloadType);
     }
     const result = await handler(context, { ...input.data, request, response });
-    if (contract.output === undefined) {
+    if (outputSchema === undefined) {
       response.end();
     } else {
-      response.json(contract.output.parse(result));
+      response.json(outputSchema.parse(result));
     }
   };
 }

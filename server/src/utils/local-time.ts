@@ -1,15 +1,20 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, format } from 'date-fns';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { addHours, addMinutes } from 'date-fns';
 
 /** A calendar date without a time zone, as `yyyy-MM-dd`. Such strings sort chronologically. */
 export type LocalDate = string;
 
+/** Returns the date on clocks that are `utcOffsetMinutes` ahead of UTC. */
+export function getDateAtOffset(instant: Date, utcOffsetMinutes: number): LocalDate {
+  return addMinutes(instant, utcOffsetMinutes).toISOString().slice(0, 'yyyy-MM-dd'.length);
+}
+
 export function getLocalDate(instant: Date, timeZone: string): LocalDate {
-  return format(new TZDate(instant, timeZone), 'yyyy-MM-dd');
+  return getDateAtOffset(instant, tzOffset(timeZone, instant));
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return getLocalDate(addDays(new TZDate(date, 'UTC'), dayCount), 'UTC');
+  return getDateAtOffset(addHours(new Date(date), dayCount * 24), 0);
 }
 
 /** Returns the instant at which clocks in `timeZone` show `minuteOfDay` on `date`. */

@@ -1,6 +1,6 @@
 import { addHours, addMinutes, startOfHour, subHours } from 'date-fns';
 import { appointments } from '../../src/modules/appointments/tables.js';
-import { recalculateScore } from '../../src/modules/ratings/score.js';
+import { recalculateScores } from '../../src/modules/ratings/score.js';
 import { ratings } from '../../src/modules/ratings/tables.js';
 import { slots } from '../../src/modules/slots/tables.js';
 import type { TestServer } from '../support/test-server.js';
@@ -99,5 +99,5 @@ export async function createRatings(server: TestServer, doctor, ratingValues, au
       ...values,
     });
   }
-  await server.db.transaction((tx) => recalculateScore(tx, doctor.id, now));
+  await server.db.transaction((tx) => recalculateScores(tx, [doctor.id], now));
 }

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-const UUID = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}';
-
 const errorSchema = z.strictObject({
   type: z.string().regex(/^[$\w]+$/),
   /** A SQLSTATE, or a constant such as ECONNREFUSED. */
@@ -23,7 +21,7 @@ const FIELDS_BY_MESSAGE = {
     method: z.string().regex(/^[A-Z]+$/),
     path: z
       .string()
-      .regex(new RegExp(`^(/([a-z_:-]*|${UUID}|(%\\w{1,2})+))+$`, 'i'))
+      .regex(/^[a-z_:/-]+$/)
       .optional(),
     status: z.int(),
     durationMs: z.int(),

@@ -1,6 +1,7 @@
 import { areIntervalsOverlapping } from 'date-fns';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
+import { defineStatement } from '../../db/statements.js';
 import { ApiError } from '../../http/errors.js';
 import { getLocalDate } from '../../utils/local-time.js';
 import type { ReservedSlot } from '../slots/reservation.js';
@@ -8,18 +9,23 @@ import { appointments, type Appointment } from './tables.js';
 
 const MAX_FUTURE_APPOINTMENTS = 3;
 
-/** Includes an appointment in progress, since it can still overlap a slot. */
-export function listBookedAppointments(tx: Transaction, patientId: string, now: Date) {
-  return tx
+const listBookedStatement = defineStatement((db) =>
+  db
     .select()
     .from(appointments)
     .where(
       and(
-        eq(appointments.patient_id, patientId),
+        eq(appointments.patient_id, sql.placeholder('patientId')),
         eq(appointments.status, 'booked'),
-        gt(appointments.ends_at, now),
+        gt(appointments.ends_at, sql.placeholder('now')),
       ),
-    );
+    )
+    .prepare('list_booked_appointments'),
+);
+
+/** Includes an appointment in progress, since it can still overlap a slot. */
+export function listBookedAppointments(tx: Transaction, patientId: string, now: Date) {
+  return listBookedStatement.execute(tx, { patientId, now });
 }
 
 export function assertBookingLimits(booked: Appointment[], slot: ReservedSlot, now: Date): void {

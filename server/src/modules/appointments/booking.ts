@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { getSingleRow } from '../../db/rows.js';
+import { defineStatement } from '../../db/statements.js';
 import { ApiError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { enqueueJobs } from '../../jobs/queue.js';
@@ -10,6 +11,23 @@ import { getUndoRequestDeadline } from './deadlines.js';
 import { buildBookingNotificationJob, buildReminderJobs } from './jobs.js';
 import { lockOwnAppointment } from './lock.js';
 import { appointments, type Appointment } from './tables.js';
+
+/** Takes the fields of a reserved slot, `patientId` and `now`. */
+const insertAppointmentStatement = defineStatement((db) =>
+  db
+    .insert(appointments)
+    .values({
+      slot_id: sql.placeholder('id'),
+      doctor_id: sql.placeholder('doctor_id'),
+      starts_at: sql.placeholder('starts_at'),
+      ends_at: sql.placeholder('ends_at'),
+      time_zone: sql.placeholder('time_zone'),
+      patient_id: sql.placeholder('patientId'),
+      created_at: sql.placeholder('now'),
+    })
+    .returning()
+    .prepare('insert_appointment'),
+);
 
 export function bookAppointment(
   { db, now, user }: UserContext,
@@ -27,18 +45,8 @@ export function bookAppointment(
 
     const slot = await reserveSlot(tx, slotId, now);
     assertBookingLimits(booked, slot, now);
-    const appointment = await tx
-      .insert(appointments)
-      .values({
-        slot_id: slot.id,
-        patient_id: user.id,
-        doctor_id: slot.doctor_id,
-        starts_at: slot.starts_at,
-        ends_at: slot.ends_at,
-        time_zone: slot.time_zone,
-        created_at: now,
-      })
-      .returning()
+    const appointment = await insertAppointmentStatement
+      .execute(tx, { ...slot, patientId: user.id, now })
       .then(getSingleRow);
     await enqueueJobs(tx, [
       buildBookingNotificationJob(appointment),

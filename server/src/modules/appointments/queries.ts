@@ -1,7 +1,8 @@
-import { and, asc, desc, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, lte, not, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Executor, Transaction } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
+import { defineStatement } from '../../db/statements.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor, instantSortKeySchema } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
@@ -95,10 +96,17 @@ function buildPeriodCondition({ now, user }: UserContext, period: AppointmentQue
   }
 }
 
+const findOwnAppointmentStatement = defineStatement((db) => {
+  const userId = sql.placeholder('userId');
+  const isParticipant = or(eq(appointments.patient_id, userId), eq(appointments.doctor_id, userId));
+  return selectAppointments(db)
+    .where(and(eq(appointments.id, sql.placeholder('appointmentId')), isParticipant))
+    .prepare('find_own_appointment');
+});
+
 export async function getAppointment(context: UserContext, appointmentId: string) {
-  const rows = await selectAppointments(context.db).where(
-    and(eq(appointments.id, appointmentId), buildParticipantCondition(context.user)),
-  );
+  const { db, user } = context;
+  const rows = await findOwnAppointmentStatement.execute(db, { appointmentId, userId: user.id });
   if (rows.length === 0) {
     throw createNotFoundError('appointment', appointmentId);
   }

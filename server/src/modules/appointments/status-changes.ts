@@ -1,7 +1,7 @@
 import type { Transaction } from '../../db/client.js';
 import { ApiError, createInputError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
-import { recalculateScore } from '../ratings/score.js';
+import { recalculateScores } from '../ratings/score.js';
 import { releaseSlot } from '../slots/reservation.js';
 import type { Role } from '../users/tables.js';
 import { getCancellationDeadline } from './deadlines.js';
@@ -107,6 +107,6 @@ export function recordOutcome(
     }
     const completedAt = status === 'completed' ? now : null;
     await updateAppointment(tx, appointmentId, { status, completed_at: completedAt });
-    await recalculateScore(tx, user.id, now);
+    await recalculateScores(tx, [user.id], now);
   });
 }

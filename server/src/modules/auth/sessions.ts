@@ -1,6 +1,7 @@
 import { subDays, subHours } from 'date-fns';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.js';
+import { defineStatement } from '../../db/statements.js';
 import type { Context } from '../../dependencies.js';
 import { ApiError } from '../../http/errors.js';
 import { generateToken, hashSecret } from '../../utils/secrets.js';
@@ -18,19 +19,30 @@ export async function createSession(db: Executor, userId: string, now: Date): Pr
   return token;
 }
 
-export async function authenticateToken({ db, now }: Context, token: string): Promise<User> {
-  const hasToken = eq(sessions.token_hash, hashSecret(token));
-  const [session] = await db
+const findSessionStatement = defineStatement((db) =>
+  db
     .select({ user: users, lastUsedAt: sessions.last_used_at })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.user_id))
-    .where(and(hasToken, gt(sessions.last_used_at, subDays(now, MAX_IDLE_DAYS))));
+    .where(
+      and(
+        eq(sessions.token_hash, sql.placeholder('tokenHash')),
+        gt(sessions.last_used_at, sql.placeholder('usedAfter')),
+      ),
+    )
+    .prepare('find_session'),
+);
+
+export async function authenticateToken({ db, now }: Context, token: string): Promise<User> {
+  const tokenHash = hashSecret(token);
+  const usedAfter = subDays(now, MAX_IDLE_DAYS);
+  const [session] = await findSessionStatement.execute(db, { tokenHash, usedAfter });
   if (session === undefined) {
     throw new ApiError('unauthenticated', 'The bearer token is unknown or expired');
   }
   // Updating at most hourly keeps a write off nearly every request.
   if (session.lastUsedAt < subHours(now, 1)) {
-    await db.update(sessions).set({ last_used_at: now }).where(hasToken);
+    await db.update(sessions).set({ last_used_at: now }).where(eq(sessions.token_hash, tokenHash));
   }
   return session.user;
 }

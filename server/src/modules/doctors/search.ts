@@ -1,13 +1,20 @@
-import { and, arrayOverlaps, desc, eq, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, desc, eq, lte, or, sql, type SQL } from 'drizzle-orm';
+import { memoize, range } from 'es-toolkit';
 import { z } from 'zod';
 import type { Executor } from '../../db/client.js';
+import {
+  buildOptionalCondition,
+  defineParameter,
+  defineStatement,
+  UNNAMED_STATEMENT,
+} from '../../db/statements.js';
 import type { Context } from '../../dependencies.js';
-import { createPage, decodeCursor } from '../../http/pagination.js';
+import { createPage, createSinglePage, decodeCursor } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import { createQueryKeys, splitWords } from '../../utils/search-keys.js';
-import { selectFreeSlots } from '../slots/free-slots.js';
+import { buildSlotTimeCondition, getSlotTimeValues, selectFreeSlots } from '../slots/free-slots.js';
 import { users } from '../users/tables.js';
-import { buildDistanceExpression, buildRadiusCondition } from './distance.js';
+import { distanceKm, getDistanceValues, isWithinRadius } from './distance.js';
 import type { DoctorSearch } from './schemas.js';
 import { doctorSummaryColumns } from './service.js';
 import { findSpecialties } from './specialties.js';
@@ -18,14 +25,39 @@ const STOP_WORDS = new Set(['dr', 'doctor', 'doctors', 'specialist', 'and']);
 
 const sortKeySchema = z.tuple([z.number(), z.number(), idSchema]);
 
+const getSearchStatement = memoize((wordCount: number) =>
+  defineStatement((db) => selectDoctors(db, wordCount).prepare(UNNAMED_STATEMENT)),
+);
+
 export async function searchDoctors({ db, now }: Context, search: DoctorSearch) {
-  const candidates = selectCandidates(db, search).as('candidates');
+  const { lat, lng, q = '', cursor } = search;
+  const origin = lat === undefined || lng === undefined ? undefined : { lat, lng };
+  const [lastScore, lastDistanceKm, lastId] = cursor ? decodeCursor(cursor, sortKeySchema) : [];
+  const allWords = splitWords(q);
+  if (q !== '' && allWords.length === 0) {
+    return createSinglePage([]);
+  }
+  const words = allWords.filter((word) => !STOP_WORDS.has(word));
+
+  const rows = await getSearchStatement(words.length).execute(db, {
+    now,
+    specialty: search.specialty,
+    lastScore,
+    lastDistanceKm,
+    lastId,
+    ...getDistanceValues(origin, search.radius_km),
+    ...getSlotTimeValues(search.date, search.time_of_day),
+    ...getWordValues(words),
+  });
+  return createPage(rows, PAGE_SIZE, (row) => [row.rank_score, row.distance_km ?? 0, row.id]);
+}
+
+function selectDoctors(db: Executor, wordCount: number) {
+  const candidates = selectCandidates(db, wordCount).as('candidates');
   const nextSlot = selectFreeSlots(db, {
     doctorId: candidates.user_id,
     timeZone: candidates.time_zone,
-    now,
-    date: search.date,
-    timeOfDay: search.time_of_day,
+    condition: buildSlotTimeCondition(candidates.time_zone),
   })
     .limit(1)
     .as('next_slot');
@@ -39,7 +71,7 @@ export async function searchDoctors({ db, now }: Context, search: DoctorSearch) 
     .limit(PAGE_SIZE + 1)
     .as('matches');
 
-  const rows = await db
+  return db
     .select({
       ...doctorSummaryColumns,
       rank_score: matches.candidates.rank_score,
@@ -50,18 +82,14 @@ export async function searchDoctors({ db, now }: Context, search: DoctorSearch) 
     .innerJoin(doctorProfiles, eq(doctorProfiles.user_id, matches.candidates.user_id))
     .innerJoin(users, eq(users.id, doctorProfiles.user_id))
     .orderBy((row) => [desc(row.rank_score), row.distance_km, row.id]);
-
-  return createPage(rows, PAGE_SIZE, (row) => [row.rank_score, row.distance_km ?? 0, row.id]);
 }
 
-/** Ordering the candidates lets PostgreSQL stop probing for slots once the page is full. */
-function selectCandidates(db: Executor, search: DoctorSearch) {
-  const { lat, lng, radius_km, specialty, q, cursor } = search;
-  const origin = lat === undefined || lng === undefined ? undefined : { lat, lng };
-  const distanceKm: SQL<number | null> = origin
-    ? buildDistanceExpression(origin)
-    : sql`null::float8`;
-
+/**
+ * Ordering the candidates lets PostgreSQL stop probing for slots once the page is full. It considers
+ * reading a subquery incrementally, in the order of the rank index, only if the subquery has a LIMIT.
+ */
+function selectCandidates(db: Executor, wordCount: number) {
+  const specialty = defineParameter('specialty', 'specialty');
   return db
     .select({
       user_id: doctorProfiles.user_id,
@@ -73,35 +101,43 @@ function selectCandidates(db: Executor, search: DoctorSearch) {
     .where(
       and(
         sql`${doctorProfiles.verified}`,
-        specialty ? eq(doctorProfiles.specialty, specialty) : undefined,
-        origin && radius_km ? buildRadiusCondition(origin, radius_km) : undefined,
-        q ? buildTextCondition(q) : undefined,
-        cursor ? buildCursorCondition(cursor, distanceKm) : undefined,
+        buildOptionalCondition(specialty, eq(doctorProfiles.specialty, specialty)),
+        isWithinRadius,
+        ...range(wordCount).map(buildWordCondition),
+        buildCursorCondition(),
       ),
     )
-    .orderBy((row) => [desc(row.rank_score), row.distance_km, row.user_id]);
+    .orderBy((row) => [desc(row.rank_score), row.distance_km, row.user_id])
+    .limit(Number.MAX_SAFE_INTEGER);
 }
 
 /** Each word must match the doctor's name or specialty. */
-function buildTextCondition(text: string): SQL | undefined {
-  const words = splitWords(text);
-  if (words.length === 0) {
-    return sql`false`;
-  }
-  const matchWord = (word: string) =>
-    or(
-      arrayOverlaps(doctorProfiles.search_keys, createQueryKeys(word)),
-      inArray(doctorProfiles.specialty, findSpecialties(word)),
-    );
-  return and(...words.filter((word) => !STOP_WORDS.has(word)).map(matchWord));
+function buildWordCondition(index: number): SQL | undefined {
+  return or(
+    arrayOverlaps(doctorProfiles.search_keys, sql.placeholder(`keys${index}`)),
+    sql`${doctorProfiles.specialty} = any(${sql.placeholder(`specialties${index}`)})`,
+  );
 }
 
-function buildCursorCondition(cursor: string, distanceKm: SQL): SQL | undefined {
-  const [lastScore, lastDistanceKm, lastId] = decodeCursor(cursor, sortKeySchema);
+function getWordValues(words: string[]) {
+  const values: Record<string, string[]> = {};
+  for (const [index, word] of words.entries()) {
+    values[`keys${index}`] = createQueryKeys(word);
+    values[`specialties${index}`] = findSpecialties(word);
+  }
+  return values;
+}
+
+function buildCursorCondition(): SQL {
   const { rank_score, user_id } = doctorProfiles;
-  return and(
-    // Redundant, but starts the index scan at the cursor.
-    lte(rank_score, lastScore),
-    sql`(-${rank_score}, coalesce(${distanceKm}, 0), ${user_id}) > (${-lastScore}, ${lastDistanceKm}, ${lastId})`,
+  const lastScore = defineParameter('lastScore', 'float8');
+  const lastSortKey = sql`(-${lastScore}, ${sql.placeholder('lastDistanceKm')}, ${sql.placeholder('lastId')})`;
+  return buildOptionalCondition(
+    lastScore,
+    and(
+      // Redundant, but starts the index scan at the cursor.
+      lte(rank_score, lastScore),
+      sql`(-${rank_score}, coalesce(${distanceKm}, 0), ${user_id}) > ${lastSortKey}`,
+    ),
   );
 }

@@ -1,5 +1,6 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.js';
+import { defineStatement } from '../../db/statements.js';
 import { createNotFoundError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { createIndexKeys } from '../../utils/search-keys.js';
@@ -24,8 +25,8 @@ export const doctorSummaryColumns = {
   rating_count: doctorProfiles.rating_count,
 };
 
-export async function findDoctor(db: Executor, doctorId: string) {
-  const [doctor] = await db
+const findDoctorStatement = defineStatement((db) =>
+  db
     .select({
       ...doctorSummaryColumns,
       bio: doctorProfiles.bio,
@@ -34,7 +35,12 @@ export async function findDoctor(db: Executor, doctorId: string) {
     })
     .from(doctorProfiles)
     .innerJoin(users, eq(users.id, doctorProfiles.user_id))
-    .where(eq(doctorProfiles.user_id, doctorId));
+    .where(eq(doctorProfiles.user_id, sql.placeholder('doctorId')))
+    .prepare('find_doctor'),
+);
+
+export async function findDoctor(db: Executor, doctorId: string) {
+  const [doctor] = await findDoctorStatement.execute(db, { doctorId });
   return doctor;
 }
 
@@ -63,6 +69,16 @@ export async function lockDoctor(tx: Transaction, doctorId: string) {
     throw createNotFoundError('doctor', doctorId);
   }
   return doctor;
+}
+
+/** Takes the lock of `lockDoctor` on each doctor that exists, in id order to prevent deadlocks. */
+export async function lockDoctors(tx: Transaction, doctorIds: string[] | SQLWrapper) {
+  await tx
+    .select({ id: doctorProfiles.user_id })
+    .from(doctorProfiles)
+    .where(inArray(doctorProfiles.user_id, doctorIds))
+    .orderBy(doctorProfiles.user_id)
+    .for('no key update');
 }
 
 /** Clears `verified`, since the operator verified the previous name only. */

@@ -1,4 +1,3 @@
-import { intersection } from 'es-toolkit';
 import { createIndexKeys, createPrefixKey, createQueryKeys } from '../../utils/search-keys.js';
 
 export const SPECIALTIES = [
@@ -65,7 +64,7 @@ const MIN_LENGTH_FOR_TYPOS = 6;
 
 const specialtyIndex = SPECIALTIES.map((specialty) => ({
   specialty,
-  keys: createIndexKeys(SEARCH_TERMS[specialty]),
+  keys: new Set(createIndexKeys(SEARCH_TERMS[specialty])),
 }));
 
 /** Returns the specialties that one normalized search `word` refers to. */
@@ -73,6 +72,6 @@ export function findSpecialties(word: string): Specialty[] {
   const queryKeys =
     word.length >= MIN_LENGTH_FOR_TYPOS ? createQueryKeys(word) : [createPrefixKey(word)];
   return specialtyIndex
-    .filter(({ keys }) => intersection(keys, queryKeys).length > 0)
+    .filter(({ keys }) => queryKeys.some((key) => keys.has(key)))
     .map(({ specialty }) => specialty);
 }

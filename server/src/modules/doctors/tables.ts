@@ -45,14 +45,16 @@ export const doctorProfiles = pgTable(
     /** Search keys of the user's name. */
     search_keys: text().array().notNull(),
   },
-  // There is no (lat, lng) index on purpose: the planner would prefer it in dense areas, where
-  // reading in rank order and stopping after one page is about ten times faster.
+  // Search reads a dense area in rank order and stops after one page, and a sparse area by location.
   (table) => [
     index('doctor_profiles_rank_index')
       .on(table.rank_score.desc().nullsFirst(), table.lat, table.lng)
       .where(sql`${table.verified}`),
+    index('doctor_profiles_specialty_rank_index')
+      .on(table.specialty, table.rank_score.desc().nullsFirst(), table.lat, table.lng)
+      .where(sql`${table.verified}`),
     index()
-      .on(table.specialty, table.lat, table.lng)
+      .on(table.lat, table.lng)
       .where(sql`${table.verified}`),
     index()
       .using('gin', table.search_keys)

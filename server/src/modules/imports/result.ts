@@ -1,6 +1,6 @@
-import { addMinutes } from 'date-fns';
 import { getFlag } from '../../reading-rules/flags.js';
 import type { GlucoseUnits } from '../../reading-rules/units.js';
+import { getDateAtOffset } from '../../utils/local-time.js';
 import type { ParsedReading } from './row-readings.js';
 import type { ImportResult } from './schemas.js';
 
@@ -26,8 +26,7 @@ export function createEmptyResult(units: GlucoseUnits | null): ImportResult {
 }
 
 export function addCreatedReading(result: ImportResult, reading: ParsedReading): void {
-  const localTime = addMinutes(reading.measured_at, reading.utc_offset_minutes);
-  const localDate = localTime.toISOString().slice(0, 'yyyy-MM-dd'.length);
+  const localDate = getDateAtOffset(reading.measured_at, reading.utc_offset_minutes);
   result.created_count += 1;
   result[`${reading.kind}_count`] += 1;
   if (result.first_date === null || localDate < result.first_date) {

@@ -8,7 +8,7 @@ import {
   importSchema,
 } from './schemas.js';
 import { importReadings, listImports, undoImport } from './service.js';
-import { readCsvUpload } from './upload.js';
+import { processCsvUpload } from './upload.js';
 
 export const importRoutes = [
   defineRoute(
@@ -35,8 +35,8 @@ export const importRoutes = [
       output: importResultSchema,
       status: 200,
     },
-    async (context, { query, request, response }) =>
-      importReadings(context, await readCsvUpload(request, response), query),
+    (context, { query, request, response }) =>
+      processCsvUpload(request, response, (file) => importReadings(context, file, query)),
   ),
 
   defineRoute(

@@ -1,18 +1,35 @@
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
+import pLimit from 'p-limit';
 import { ApiError } from '../../http/errors.js';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
+const MAX_SMALL_FILE_BYTES = 1024 * 1024;
+const MAX_CONCURRENT_LARGE_FILES = 2;
 
 const parseCsvBody = promisify(express.raw({ type: 'text/csv', limit: MAX_FILE_BYTES }));
+const limitLargeFiles = pLimit(MAX_CONCURRENT_LARGE_FILES);
 
-export async function readCsvUpload(request: Request, response: Response): Promise<Buffer> {
+/** To bound memory, a large body is not read until `processFile` can run. */
+export async function processCsvUpload<Result>(
+  request: Request,
+  response: Response,
+  processFile: (file: Buffer) => Promise<Result>,
+): Promise<Result> {
+  const byteCount = Number(request.headers['content-length']);
   // express.raw reports its limit only after it has received the whole body.
-  if (Number(request.headers['content-length']) > MAX_FILE_BYTES) {
+  if (byteCount > MAX_FILE_BYTES) {
     throw new ApiError('payload_too_large', `The body exceeds ${MAX_FILE_BYTES} bytes`, {
       fieldErrors: { file: 'This file is larger than 20 MB. Export a shorter date range.' },
     });
   }
+  const readAndProcessFile = () => readBody(request, response).then(processFile);
+  // A chunked or compressed body has an unknown size.
+  const isSmall = byteCount <= MAX_SMALL_FILE_BYTES && !request.headers['content-encoding'];
+  return isSmall ? readAndProcessFile() : limitLargeFiles(readAndProcessFile);
+}
+
+async function readBody(request: Request, response: Response): Promise<Buffer> {
   await parseCsvBody(request, response);
   if (!Buffer.isBuffer(request.body)) {
     throw new ApiError('malformed_request', 'Expected a body with Content-Type text/csv');

@@ -1,10 +1,11 @@
 import { subHours } from 'date-fns';
-import { and, count, eq, gte, isNotNull } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+import { sum, zipWith } from 'es-toolkit';
 import type { Transaction } from '../../db/client.js';
+import { countWhere } from '../../db/expressions.js';
 import type { Context } from '../../dependencies.js';
 import { appointments } from '../appointments/tables.js';
-import { findAndLockDoctor } from '../doctors/service.js';
+import { processDoctorBatches } from '../doctors/batches.js';
 import { doctorProfiles, PRIOR_RATING } from '../doctors/tables.js';
 import { ratings } from './tables.js';
 
@@ -28,49 +29,54 @@ export function calculateRankScore({ starSum, ratingCount, completedCount }: Ran
   return average + MAX_ACTIVITY_BONUS * activity;
 }
 
-/** The caller must hold `lockDoctor`, or a concurrent rating can be left out. */
-export async function recalculateScore(tx: Transaction, doctorId: string, now: Date) {
-  const groups = await tx
-    .select({ stars: ratings.stars, count: count() })
-    .from(ratings)
-    .where(eq(ratings.doctor_id, doctorId))
-    .groupBy(ratings.stars);
-  const completedCount = await tx.$count(
-    appointments,
-    and(
-      eq(appointments.doctor_id, doctorId),
-      gte(appointments.completed_at, subHours(now, ACTIVITY_WINDOW_DAYS * 24)),
-    ),
-  );
-  const ratingCount = sumBy(groups, (group) => group.count);
-  const starSum = sumBy(groups, (group) => group.stars * group.count);
+/** `histogram` holds the number of ratings for each of STAR_VALUES. */
+function buildScore(histogram: number[], completedCount: number) {
+  const ratingCount = sum(histogram);
+  const starSum = sum(zipWith(STAR_VALUES, histogram, (stars, total) => stars * total));
+  return {
+    rating_count: ratingCount,
+    rating_avg: ratingCount === 0 ? null : starSum / ratingCount,
+    rating_histogram: histogram,
+    rank_score: calculateRankScore({ starSum, ratingCount, completedCount }),
+  };
+}
 
-  await tx
-    .update(doctorProfiles)
-    .set({
-      rating_count: ratingCount,
-      rating_avg: ratingCount === 0 ? null : starSum / ratingCount,
-      rating_histogram: STAR_VALUES.map(
-        (stars) => groups.find((group) => group.stars === stars)?.count ?? 0,
-      ),
-      rank_score: calculateRankScore({ starSum, ratingCount, completedCount }),
+function selectScoreInputs(tx: Transaction, doctorIds: string[], now: Date) {
+  const starCounts = STAR_VALUES.map((stars) => countWhere(eq(ratings.stars, stars)));
+  const isRecentlyCompleted = and(
+    eq(appointments.doctor_id, doctorProfiles.user_id),
+    gte(appointments.completed_at, subHours(now, ACTIVITY_WINDOW_DAYS * 24)),
+  );
+  return tx
+    .select({
+      doctorId: doctorProfiles.user_id,
+      histogram: sql<number[]>`array[${sql.join(starCounts, sql`, `)}]::integer[]`,
+      completedCount: tx.$count(appointments, isRecentlyCompleted),
     })
-    .where(eq(doctorProfiles.user_id, doctorId));
+    .from(doctorProfiles)
+    .leftJoin(ratings, eq(ratings.doctor_id, doctorProfiles.user_id))
+    .where(inArray(doctorProfiles.user_id, doctorIds))
+    .groupBy(doctorProfiles.user_id);
+}
+
+/** The caller must hold `lockDoctor` on each doctor, or a concurrent rating can be left out. */
+export async function recalculateScores(tx: Transaction, doctorIds: string[], now: Date) {
+  const inputs = await selectScoreInputs(tx, doctorIds, now);
+  const scores = inputs.map(({ doctorId, histogram, completedCount }) => ({
+    user_id: doctorId,
+    ...buildScore(histogram, completedCount),
+  }));
+  // Skips unchanged rows, so that the daily job does not rewrite the table and its search indexes.
+  await tx.execute(sql`
+    update ${doctorProfiles} as profile
+    set rating_count = score.rating_count, rating_avg = score.rating_avg,
+      rating_histogram = score.rating_histogram, rank_score = score.rank_score
+    from json_populate_recordset(null::${doctorProfiles}, ${JSON.stringify(scores)}) as score
+    where profile.user_id = score.user_id
+      and (profile.rating_histogram, profile.rank_score) <> (score.rating_histogram, score.rank_score)`);
 }
 
 /** Completed appointments leave the activity window without any write that would update the score. */
-export async function refreshScores({ db, now }: Context): Promise<void> {
-  const doctors = await db
-    .selectDistinct({ id: doctorProfiles.user_id })
-    .from(doctorProfiles)
-    .innerJoin(appointments, eq(appointments.doctor_id, doctorProfiles.user_id))
-    .where(isNotNull(appointments.completed_at));
-  for (const { id } of doctors) {
-    await db.transaction(async (tx) => {
-      // The account can have been deleted since the list was read.
-      if ((await findAndLockDoctor(tx, id)) !== undefined) {
-        await recalculateScore(tx, id, now);
-      }
-    });
-  }
+export function refreshScores({ db, now }: Context): Promise<void> {
+  return processDoctorBatches(db, (tx, doctorIds) => recalculateScores(tx, doctorIds, now));
 }

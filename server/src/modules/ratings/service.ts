@@ -9,7 +9,7 @@ import { updateAppointment } from '../appointments/queries.js';
 import { appointments, type Appointment } from '../appointments/tables.js';
 import { addEditDeadline, getRatingDeadline } from './deadlines.js';
 import type { RatingChanges, RatingInput } from './schemas.js';
-import { recalculateScore } from './score.js';
+import { recalculateScores } from './score.js';
 import { ratings, type Rating } from './tables.js';
 
 function assertRatable(appointment: Appointment, now: Date): void {
@@ -50,7 +50,7 @@ async function lockOwnRating(tx: Transaction, authorId: string, ratingId: string
 
 async function updateDoctorScore(tx: Transaction, rating: Rating, now: Date): Promise<void> {
   if (rating.doctor_id !== null) {
-    await recalculateScore(tx, rating.doctor_id, now);
+    await recalculateScores(tx, [rating.doctor_id], now);
   }
 }
 

@@ -1,10 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
-import { getFlag } from '../../reading-rules/flags.js';
+import { getFlag, type Flag } from '../../reading-rules/flags.js';
 import { readings, readingTombstones } from './tables.js';
 
-type ReadingRow = typeof readings.$inferInsert;
-export type NewReading = Omit<ReadingRow, 'owner_id' | 'flag' | 'created_at'>;
+export type NewReading = Omit<typeof readings.$inferInsert, 'owner_id' | 'flag' | 'created_at'>;
 
 /**
  * Inserts validated readings with distinct ids and returns the created ones with their flags. Skips
@@ -16,17 +15,14 @@ export async function insertReadings(
   ownerId: string,
   newReadings: NewReading[],
   now: Date,
-): Promise<ReadingRow[]> {
-  const rows = newReadings.map((reading) => ({
-    ...reading,
-    owner_id: ownerId,
-    flag: getFlag(reading),
-    created_at: now,
-  }));
+): Promise<(NewReading & { flag: Flag })[]> {
+  const rows = newReadings.map((reading) => ({ flag: getFlag(reading), ...reading }));
+  const sharedValues = JSON.stringify({ owner_id: ownerId, created_at: now });
+  const baseRow = sql`json_populate_record(null::${readings}, ${sharedValues})`;
   // One JSON parameter is faster than a VALUES list and has no limit on the row count.
   const result = await tx.execute<{ id: string }>(sql`
     insert into ${readings}
-    select * from json_populate_recordset(null::${readings}, ${JSON.stringify(rows)}) as candidate
+    select * from json_populate_recordset(${baseRow}, ${JSON.stringify(rows)}) as candidate
     where not exists (
       select from ${readingTombstones}
       where ${readingTombstones.owner_id} = ${ownerId} and ${readingTombstones.id} = candidate.id

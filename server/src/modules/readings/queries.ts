@@ -1,5 +1,12 @@
-import { and, desc, eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 import type { Executor } from '../../db/client.js';
+import {
+  buildOptionalCondition,
+  defineParameter,
+  defineStatement,
+  UNNAMED_STATEMENT,
+} from '../../db/statements.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor, instantSortKeySchema } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
@@ -42,16 +49,37 @@ export async function getReading(
   return reading;
 }
 
+const listReadingsStatement = defineStatement((db) => {
+  const kind = defineParameter('kind', 'reading_kind');
+  const lastId = defineParameter('lastId', 'uuid');
+  const isAfterCursor = lt(readingSortKey, sql`(${sql.placeholder('lastMeasuredAt')}, ${lastId})`);
+  return db
+    .select(omit(readingColumns, ['owner_id', 'created_at']))
+    .from(readings)
+    .leftJoin(devices, isReadingDevice)
+    .where(
+      and(
+        eq(readings.owner_id, sql.placeholder('patientId')),
+        buildOptionalCondition(kind, eq(readings.kind, kind)),
+        buildOptionalCondition(lastId, isAfterCursor),
+      ),
+    )
+    .orderBy(...newestFirstOrder)
+    .limit(PAGE_SIZE + 1)
+    .prepare(UNNAMED_STATEMENT);
+});
+
 export async function listReadings(context: UserContext, patientId: string, query: ReadingQuery) {
   const kinds = await authorizeReadingKinds(context, patientId, query.kind);
-  const cursorCondition = query.cursor
-    ? lt(readingSortKey, decodeCursor(query.cursor, instantSortKeySchema))
-    : undefined;
-
-  const rows = await selectReadings(context.db)
-    .where(and(eq(readings.owner_id, patientId), inArray(readings.kind, kinds), cursorCondition))
-    .orderBy(...newestFirstOrder)
-    .limit(PAGE_SIZE + 1);
+  const [lastMeasuredAt, lastId] = query.cursor
+    ? decodeCursor(query.cursor, instantSortKeySchema)
+    : [];
+  const rows = await listReadingsStatement.execute(context.db, {
+    patientId,
+    kind: kinds.length === 1 ? kinds[0] : null,
+    lastMeasuredAt,
+    lastId,
+  });
   return createPage(rows, PAGE_SIZE, (item) => [item.measured_at, item.id]);
 }
 

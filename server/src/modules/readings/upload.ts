@@ -13,7 +13,8 @@ import { validateReading } from './validation.js';
 /** `id` is spelled as the client sent it, and is empty if the client sent none. */
 type BatchItem = { id: string; reading: NewReading } | { id: string; fieldErrors: FieldErrors };
 
-const itemIdSchema = z.object({ id: z.string() }).catch({ id: '' });
+const itemIdSchema = z.compile(z.object({ id: z.string() }).catch({ id: '' }));
+const itemSchema = z.compile(readingInputSchema);
 
 /** Returns one result for each element of `inputs`, in the same order. */
 export function uploadReadings(context: UserContext, inputs: unknown[]): Promise<UploadResult[]> {
@@ -32,7 +33,7 @@ export function uploadReadings(context: UserContext, inputs: unknown[]): Promise
 
 function parseItem(context: UserContext, input: unknown, deviceIds: string[]): BatchItem {
   const { id } = itemIdSchema.parse(input);
-  const { data: reading, error } = readingInputSchema.safeParse(input, { error: getIssueMessage });
+  const { data: reading, error } = itemSchema.safeParse(input, { error: getIssueMessage });
   if (error !== undefined) {
     return { id, fieldErrors: getFieldErrors(error) };
   }

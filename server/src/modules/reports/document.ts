@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import { getRangeStart } from '../readings/trends/filter.js';
 import {
   CAPTION,
@@ -36,19 +37,23 @@ const GENERAL_METHOD = `The patient measured these readings at home. Averages we
   equally and discard none. Times are local to each reading. Readings are listed for periods up to
   90 days. This report is not a diagnosis.`;
 
+/** Text layout is synchronous, so each `setImmediate` lets other requests run. */
 export async function renderReport(report: Report): Promise<Buffer> {
   const pdf = createPdf(`Home readings report: ${report.patient.name}`);
   drawHeader(pdf, report);
   drawPatient(pdf, report);
   for (const section of report.sections) {
+    await setImmediate();
     drawSummary(pdf, report, section);
   }
+  await setImmediate();
   drawMethod(pdf, report);
   for (const section of report.sections) {
     if (section.listedReadings.length > 0) {
       await drawReadingTable(pdf, section, report.units);
     }
   }
+  await setImmediate();
   drawFooters(pdf, report);
   pdf.end();
   return buffer(pdf);

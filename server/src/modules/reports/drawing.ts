@@ -1,6 +1,6 @@
-import { createRequire } from 'node:module';
 import PDFDocument from 'pdfkit';
 import type { Flag } from '../../reading-rules/flags.js';
+import { FONTS } from './fonts.js';
 import { FLAG_LABELS } from './format.js';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -37,7 +37,6 @@ export const CAPTION: TextStyle = { size: 7.5, color: COLORS.secondaryText };
 export const BADGE_WIDTH = 42;
 
 export function createPdf(title: string): Pdf {
-  const require = createRequire(import.meta.url);
   const pdf = new PDFDocument({
     size: 'A4',
     margin: CONTENT.top,
@@ -45,15 +44,7 @@ export function createPdf(title: string): Pdf {
     info: { Title: title },
     bufferPages: true,
   });
-  return pdf
-    .registerFont(
-      'regular',
-      require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-    )
-    .registerFont(
-      'bold',
-      require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-    );
+  return pdf.registerFont('regular', FONTS.regular).registerFont('bold', FONTS.bold);
 }
 
 function applyFont(pdf: Pdf, { font = 'regular', size = 8.5 }: TextStyle): Pdf {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { consumeRateLimit } from '../rate-limits/service.js';
@@ -6,6 +7,10 @@ import { renderReport } from './document.js';
 import { getReport } from './service.js';
 
 const REPORTS_PER_USER = { name: 'reports', maxCount: 20, windowSeconds: 60 };
+// Rendering is CPU-bound, so more would only use more memory.
+const MAX_CONCURRENT_REPORTS = 2;
+
+const limitReports = pLimit(MAX_CONCURRENT_REPORTS);
 
 export const reportRoutes = [
   defineRoute(
@@ -19,7 +24,9 @@ export const reportRoutes = [
     },
     async (context, { params, query, response }) => {
       await consumeRateLimit(context.db, REPORTS_PER_USER, context.user.id);
-      const pdf = await renderReport(await getReport(context, params.id, query.range));
+      const pdf = await limitReports(() =>
+        getReport(context, params.id, query.range).then(renderReport),
+      );
       response.attachment(`wellnear-report-${query.range}.pdf`).send(pdf);
     },
   ),

@@ -1,8 +1,8 @@
 import type { Context } from '../../dependencies.js';
 import { readingKindEnum } from '../readings/tables.js';
+import { getSummariesByOwner } from '../readings/trends/aggregates.js';
 import { getRangeStart } from '../readings/trends/filter.js';
 import type { TrendRange } from '../readings/trends/schemas.js';
-import { getStatistics } from '../readings/trends/statistics.js';
 import { getScopeKinds } from './access.js';
 import type { Averages } from './schemas.js';
 import type { Grant } from './tables.js';
@@ -26,15 +26,15 @@ export async function addAverages<Row extends { grant: Grant | null }>(
     if (targets.length === 0) {
       continue;
     }
-    const statisticsByOwner = await getStatistics(db, {
+    const summariesByOwner = await getSummariesByOwner(db, {
       ownerIds: targets.map((target) => target.ownerId),
       kind,
       startsAt: getRangeStart(range, now),
     });
     for (const { ownerId, averages } of targets) {
-      const statistics = statisticsByOwner[ownerId];
-      if (statistics !== undefined) {
-        averages[kind] = { ...statistics.mean, reading_count: statistics.reading_count };
+      const summary = summariesByOwner[ownerId];
+      if (summary !== undefined) {
+        averages[kind] = { ...summary.mean, reading_count: summary.reading_count };
       }
     }
   }

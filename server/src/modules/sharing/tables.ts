@@ -43,7 +43,7 @@ export const grants = pgTable(
       .on(table.owner_id, table.grantee_id)
       .where(sql`${table.revoked_at} is null`),
     index().on(table.owner_id),
-    index().on(table.grantee_id),
+    index().on(table.grantee_id, table.owner_id),
   ],
 );
 

@@ -1,5 +1,6 @@
 import { and, eq, gt, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
+import { buildOptionalCondition, defineParameter } from '../../db/statements.js';
 import type { LocalDate } from '../../utils/local-time.js';
 import type { TimeOfDay } from '../doctors/schemas.js';
 import { slots } from './tables.js';
@@ -14,39 +15,20 @@ const HOURS_BY_TIME_OF_DAY: Record<TimeOfDay, { startHour: number; endHour: numb
 };
 
 interface FreeSlotFilter {
-  /** A value, or a column of the outer query in a lateral join. Likewise `timeZone`. */
-  doctorId: string | SQLWrapper;
-  timeZone: string | SQLWrapper;
-  now: Date;
-  date?: LocalDate;
-  timeOfDay?: TimeOfDay;
+  /** A placeholder, or a column of the outer query in a lateral join. Likewise `timeZone`. */
+  doctorId: SQLWrapper;
+  timeZone: SQLWrapper;
+  condition?: SQL;
 }
 
-/** Selects a doctor's free slots within the booking window, earliest first. */
-export function selectFreeSlots(db: Executor, filter: FreeSlotFilter) {
-  const { doctorId, timeZone, now, date, timeOfDay } = filter;
-  const getStartOfDay = (day: SQL) => sql`(${day})::timestamp at time zone ${timeZone}`;
-  const today = sql`(${now}::timestamptz at time zone ${timeZone})::date`;
+function buildStartOfDay(date: SQL, timeZone: SQLWrapper): SQL {
+  return sql`(${date})::timestamp at time zone ${timeZone}`;
+}
 
-  const conditions = [
-    eq(slots.doctor_id, doctorId),
-    // A literal, so that the partial index also applies to a prepared statement.
-    sql`${slots.status} = 'free'`,
-    gt(slots.starts_at, now),
-    lt(slots.starts_at, getStartOfDay(sql`${today} + ${BOOKING_WINDOW_DAYS}::int`)),
-  ];
-  if (date !== undefined) {
-    conditions.push(
-      gte(slots.starts_at, getStartOfDay(sql`${date}::date`)),
-      lt(slots.starts_at, getStartOfDay(sql`${date}::date + 1`)),
-    );
-  }
-  if (timeOfDay !== undefined) {
-    const { startHour, endHour } = HOURS_BY_TIME_OF_DAY[timeOfDay];
-    const hour = sql`date_part('hour', ${slots.starts_at} at time zone ${timeZone})`;
-    conditions.push(gte(hour, startHour), lt(hour, endHour));
-  }
-
+/** Selects a doctor's free slots within the booking window from placeholder `now`, earliest first. */
+export function selectFreeSlots(db: Executor, { doctorId, timeZone, condition }: FreeSlotFilter) {
+  const now = defineParameter('now', 'timestamptz');
+  const endDate = sql`(${now} at time zone ${timeZone})::date + ${BOOKING_WINDOW_DAYS}::int`;
   return db
     .select({
       id: slots.id,
@@ -55,6 +37,37 @@ export function selectFreeSlots(db: Executor, filter: FreeSlotFilter) {
       status: slots.status,
     })
     .from(slots)
-    .where(and(...conditions))
+    .where(
+      and(
+        eq(slots.doctor_id, doctorId),
+        // A literal, so that the partial index also applies to a prepared statement.
+        sql`${slots.status} = 'free'`,
+        gt(slots.starts_at, now),
+        lt(slots.starts_at, buildStartOfDay(endDate, timeZone)),
+        condition,
+      ),
+    )
     .orderBy(slots.starts_at);
+}
+
+/** Matches slots on the clinic-local date and at the time of day. Each is optional. */
+export function buildSlotTimeCondition(timeZone: SQLWrapper): SQL | undefined {
+  const date = defineParameter('date', 'date');
+  const startHour = defineParameter('startHour', 'int');
+  const hour = sql`date_part('hour', ${slots.starts_at} at time zone ${timeZone})`;
+  const isOnDate = and(
+    gte(slots.starts_at, buildStartOfDay(date, timeZone)),
+    lt(slots.starts_at, buildStartOfDay(sql`${date} + 1`, timeZone)),
+  );
+  const isWithinHours = and(gte(hour, startHour), lt(hour, sql.placeholder('endHour')));
+  return and(
+    buildOptionalCondition(date, isOnDate),
+    buildOptionalCondition(startHour, isWithinHours),
+  );
+}
+
+/** Returns the placeholder values of `buildSlotTimeCondition`. */
+export function getSlotTimeValues(date?: LocalDate, timeOfDay?: TimeOfDay) {
+  const hours = timeOfDay && HOURS_BY_TIME_OF_DAY[timeOfDay];
+  return { date, startHour: hours?.startHour, endHour: hours?.endHour };
 }

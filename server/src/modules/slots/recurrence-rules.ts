@@ -5,7 +5,9 @@ import type { Context } from '../../dependencies.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { addLocalDays, getLocalDate, type LocalDate } from '../../utils/local-time.js';
-import { findAndLockDoctor, lockDoctor } from '../doctors/service.js';
+import { processDoctorBatches } from '../doctors/batches.js';
+import { lockDoctor } from '../doctors/service.js';
+import { doctorProfiles } from '../doctors/tables.js';
 import { applyAbsences } from './absences.js';
 import { arePatternsOverlapping, expandPattern, type WeeklyPattern } from './recurrence.js';
 import { recurrenceRules, slots, type RecurrenceRule } from './tables.js';
@@ -80,20 +82,17 @@ async function deleteGeneratedSlots(tx: Transaction, ruleId: string): Promise<vo
   await tx.delete(slots).where(and(eq(slots.recurrence_rule_id, ruleId), isReplaceable));
 }
 
-export async function extendRecurrenceRules({ db, now }: Context): Promise<void> {
-  const doctors = await db.selectDistinct({ id: recurrenceRules.doctor_id }).from(recurrenceRules);
-  for (const { id } of doctors) {
-    await db.transaction(async (tx) => {
-      const doctor = await findAndLockDoctor(tx, id);
-      // The account can have been deleted since the list was read.
-      if (doctor === undefined) {
-        return;
-      }
-      for (const rule of await listRecurrenceRules(tx, id)) {
-        await generateSlots(tx, rule, doctor.time_zone, now);
-      }
-    });
-  }
+export function extendRecurrenceRules({ db, now }: Context): Promise<void> {
+  return processDoctorBatches(db, async (tx, doctorIds) => {
+    const rows = await tx
+      .select({ rule: recurrenceRules, timeZone: doctorProfiles.time_zone })
+      .from(recurrenceRules)
+      .innerJoin(doctorProfiles, eq(doctorProfiles.user_id, recurrenceRules.doctor_id))
+      .where(inArray(recurrenceRules.doctor_id, doctorIds));
+    for (const { rule, timeZone } of rows) {
+      await generateSlots(tx, rule, timeZone, now);
+    }
+  });
 }
 
 /** Continues after `rule.generated_until`, so a deleted slot is never generated again. */

@@ -1,5 +1,6 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
+import { defineStatement } from '../../db/statements.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { doctorProfiles } from '../doctors/tables.js';
 import { applyAbsences } from './absences.js';
@@ -15,18 +16,25 @@ const hasVerifiedDoctor = and(
   eq(doctorProfiles.verified, true),
 );
 
+const reserveSlotStatement = defineStatement((db) =>
+  db
+    .update(slots)
+    .set({ status: 'booked' })
+    .from(doctorProfiles)
+    .where(
+      and(eq(slots.id, sql.placeholder('slotId')), eq(slots.status, 'free'), hasVerifiedDoctor),
+    )
+    .returning({ ...getTableColumns(slots), time_zone: doctorProfiles.time_zone })
+    .prepare('reserve_slot'),
+);
+
 /** Moves a slot from free to booked. Of concurrent calls for one slot, exactly one succeeds. */
 export async function reserveSlot(
   tx: Transaction,
   slotId: string,
   now: Date,
 ): Promise<ReservedSlot> {
-  const [slot] = await tx
-    .update(slots)
-    .set({ status: 'booked' })
-    .from(doctorProfiles)
-    .where(and(eq(slots.id, slotId), eq(slots.status, 'free'), hasVerifiedDoctor))
-    .returning({ ...getTableColumns(slots), time_zone: doctorProfiles.time_zone });
+  const [slot] = await reserveSlotStatement.execute(tx, { slotId });
   if (slot === undefined) {
     throw (await isSlotVisible(tx, slotId))
       ? new ApiError('slot_taken', 'Slot just taken')

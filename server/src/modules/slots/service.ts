@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
+import { defineStatement } from '../../db/statements.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import type { UserContext } from '../../http/route.js';
 import { getVisibleDoctor, lockDoctor } from '../doctors/service.js';
@@ -15,9 +16,20 @@ export function assertFutureSlot(startsAt: Date, now: Date): void {
   }
 }
 
+const listFreeSlotsStatement = defineStatement((db) =>
+  selectFreeSlots(db, {
+    doctorId: sql.placeholder('doctorId'),
+    timeZone: sql.placeholder('timeZone'),
+  }).prepare('list_free_slots'),
+);
+
 export async function listFreeSlots(context: UserContext, doctorId: string) {
   const doctor = await getVisibleDoctor(context, doctorId);
-  return selectFreeSlots(context.db, { doctorId, timeZone: doctor.time_zone, now: context.now });
+  return listFreeSlotsStatement.execute(context.db, {
+    doctorId,
+    timeZone: doctor.time_zone,
+    now: context.now,
+  });
 }
 
 export function createSlot({ db, now, user }: UserContext, input: SlotInput): Promise<Slot> {

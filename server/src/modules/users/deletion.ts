@@ -5,8 +5,7 @@ import { buildParticipantCondition, buildUpcomingCondition } from '../appointmen
 import { applyCancellation } from '../appointments/status-changes.js';
 import { appointments } from '../appointments/tables.js';
 import { loginCodes } from '../auth/tables.js';
-import { findAndLockDoctor } from '../doctors/service.js';
-import { doctorProfiles } from '../doctors/tables.js';
+import { findAndLockDoctor, lockDoctors } from '../doctors/service.js';
 import { isActiveGrant } from '../sharing/access.js';
 import { grants } from '../sharing/tables.js';
 import { slots } from '../slots/tables.js';
@@ -49,12 +48,7 @@ async function lockDoctorsOfPatient(tx: Transaction, patientId: string): Promise
     .select({ id: appointments.doctor_id })
     .from(appointments)
     .where(eq(appointments.patient_id, patientId));
-  await tx
-    .select({ id: doctorProfiles.user_id })
-    .from(doctorProfiles)
-    .where(inArray(doctorProfiles.user_id, doctorIds))
-    .orderBy(doctorProfiles.user_id)
-    .for('no key update');
+  await lockDoctors(tx, doctorIds);
 }
 
 async function cancelUpcomingAppointments(tx: Transaction, user: User, now: Date): Promise<void> {

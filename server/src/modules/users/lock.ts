@@ -1,14 +1,24 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
+import { defineStatement } from '../../db/statements.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { users, type User } from './tables.js';
+
+const lockUserStatement = defineStatement((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update')
+    .prepare('lock_user'),
+);
 
 /**
  * Serializes the transactions of one user and returns the current row. NO KEY UPDATE does not block
  * inserts that reference the user.
  */
 export async function lockUser(tx: Transaction, userId: string): Promise<User> {
-  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  const [user] = await lockUserStatement.execute(tx, { userId });
   if (user === undefined) {
     throw createNotFoundError('user', userId);
   }

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 import type { Executor } from '../../../db/client.js';
 import { addLocalDays } from '../../../utils/local-time.js';
 import { aggregateReadings, localTime, mergeAggregates, type Aggregate } from './aggregates.js';
@@ -14,7 +14,10 @@ export async function listBuckets(db: Executor, filter: ReadingFilter, durationM
   const dayCount = Math.max(1, Math.ceil(durationMs / millisecondsInDay / TARGET_BUCKET_COUNT));
   const startDateKey = sql<string>`date_bin(make_interval(days => ${dayCount}), ${localTime}, '1800-01-01')::date`;
   const aggregates = await aggregateReadings(db, filter, startDateKey);
-  const aggregatesByStartDate = groupBy(aggregates, (aggregate) => aggregate.groupKey);
+  const aggregatesByStartDate = groupBy(
+    sortBy(aggregates, ['groupKey']),
+    (aggregate) => aggregate.groupKey,
+  );
 
   return Object.entries(aggregatesByStartDate).map(([startDate, members]) => ({
     start_date: startDate,

@@ -24,11 +24,10 @@ export async function getTrend(context: UserContext, patientId: string, query: T
   await authorizeReadingKinds(context, patientId, query.kind);
   const startsAt = getRangeStart(query.range, context.now);
   const filter = { ownerIds: [patientId], kind: query.kind, startsAt };
-  const [{ points, buckets, firstMeasuredAt }, statisticsByOwner] = await Promise.all([
+  const [{ points, buckets, firstMeasuredAt }, statistics] = await Promise.all([
     getSeries(context, filter),
     getStatistics(context.db, filter),
   ]);
-  const statistics = statisticsByOwner[patientId] ?? null;
   const axis = {
     starts_at: startsAt ?? min([firstMeasuredAt, subHours(context.now, MIN_AXIS_HOURS)]),
     ends_at: max([context.now, ...[...points, ...buckets].map((item) => item.measured_at)]),

@@ -1,6 +1,8 @@
-import { between, countDistinct, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { between, countDistinct, eq, gt, lt, sql } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 import type { Executor } from '../../../db/client.js';
+import { countWhere } from '../../../db/expressions.js';
+import { getSingleRow } from '../../../db/rows.js';
 import { readings } from '../tables.js';
 import { aggregateReadings, localTime, mergeAggregates, type Aggregate } from './aggregates.js';
 import { buildFilterCondition, type ReadingFilter } from './filter.js';
@@ -14,28 +16,16 @@ const GROUP_KEY_BY_KIND = {
   end`,
 };
 
-/**
- * Returns statistics by owner id, omitting owners without a matching reading. The caller checks
- * access.
- */
+/** Returns null if no reading matches. The caller checks access. */
 export async function getStatistics(
   db: Executor,
   filter: ReadingFilter,
-): Promise<Record<string, Statistics>> {
-  const aggregates = await aggregateReadings(db, filter, GROUP_KEY_BY_KIND[filter.kind]);
-  const aggregatesByOwner = groupBy(aggregates, (aggregate) => aggregate.ownerId);
-  const statisticsByOwner: Record<string, Statistics> = {};
-  for (const { ownerId, ...counts } of await countReadings(db, filter)) {
-    const ownerAggregates = aggregatesByOwner[ownerId];
-    if (ownerAggregates !== undefined) {
-      statisticsByOwner[ownerId] = { ...summarizeAggregates(ownerAggregates), ...counts };
-    }
-  }
-  return statisticsByOwner;
-}
-
-function countWhere(condition: SQL) {
-  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+): Promise<Statistics | null> {
+  const [aggregates, counts] = await Promise.all([
+    aggregateReadings(db, filter, GROUP_KEY_BY_KIND[filter.kind]),
+    countReadings(db, filter),
+  ]);
+  return aggregates.length === 0 ? null : { ...summarizeAggregates(aggregates), ...counts };
 }
 
 function countReadings(db: Executor, filter: ReadingFilter) {
@@ -43,7 +33,6 @@ function countReadings(db: Executor, filter: ReadingFilter) {
   const glucose = sql`floor(${readings.glucose_mgdl} + 0.5)`;
   return db
     .select({
-      ownerId: readings.owner_id,
       day_count: countDistinct(sql`${localTime}::date`),
       device_reading_count: countWhere(eq(readings.source, 'device')),
       glucose_band_counts: {
@@ -56,7 +45,7 @@ function countReadings(db: Executor, filter: ReadingFilter) {
     })
     .from(readings)
     .where(buildFilterCondition(filter))
-    .groupBy(readings.owner_id);
+    .then(getSingleRow);
 }
 
 function summarizeAggregates(aggregates: Aggregate<GroupName | null>[]) {
@@ -68,5 +57,9 @@ function summarizeAggregates(aggregates: Aggregate<GroupName | null>[]) {
     const members = aggregates.filter((aggregate) => aggregate.groupKey === name);
     return members.length > 0 ? [{ name, ...mergeAggregates(members) }] : [];
   });
-  return { ...mergeAggregates(aggregates), flag_counts: flagCounts, groups };
+  // The order decides the flag of an extreme that occurs in several meal contexts.
+  const sortedAggregates = sortBy(aggregates, [
+    ({ groupKey }) => GROUP_NAMES.findIndex((name) => name === groupKey),
+  ]);
+  return { ...mergeAggregates(sortedAggregates), flag_counts: flagCounts, groups };
 }
