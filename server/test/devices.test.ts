@@ -158,6 +158,15 @@ describe('syncing', () => {
     expect(await listDevices(patient)).toHaveLength(1);
   });
 
+  it('returns the id of a reading that was deleted before its upload', async () => {
+    const { patient, device } = await createPatientWithDevice();
+    const readingId = randomUUID();
+
+    await patient.api.delete(`/readings/${readingId}`).query({ device_id: device.id });
+
+    expect(await listDevices(patient)).toMatchObject([{ recent_reading_ids: [readingId] }]);
+  });
+
   it('limits the ids to the last 2,000 uploaded, whatever their dates', async () => {
     const { patient, deviceSource } = await createPatientWithDevice();
     await createReadings(server, patient, buildSeries(server, { count: 2000, ...deviceSource }));

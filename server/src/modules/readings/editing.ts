@@ -34,7 +34,11 @@ export function updateReading(context: UserContext, readingId: string, changes: 
 }
 
 /** An unknown id also gets a tombstone, because its upload may still be in flight. */
-export function deleteReading({ db, now, user }: UserContext, readingId: string): Promise<void> {
+export function deleteReading(
+  { db, now, user }: UserContext,
+  readingId: string,
+  deviceId?: string,
+): Promise<void> {
   return db.transaction(async (tx) => {
     await lockUser(tx, user.id);
     const [reading] = await tx
@@ -43,7 +47,12 @@ export function deleteReading({ db, now, user }: UserContext, readingId: string)
       .returning();
     await tx
       .insert(readingTombstones)
-      .values({ id: readingId, owner_id: user.id, device_id: reading?.device_id, created_at: now })
+      .values({
+        id: readingId,
+        owner_id: user.id,
+        device_id: reading ? reading.device_id : deviceId,
+        created_at: now,
+      })
       .onConflictDoNothing();
     await deleteEmptyAlerts(tx, user.id);
   });

@@ -8,6 +8,7 @@ import { getLatestReadings, getReading, listReadings } from './queries.js';
 import {
   batchInputSchema,
   batchResultSchema,
+  deletionQuerySchema,
   latestReadingsSchema,
   readingChangesSchema,
   readingParamsSchema,
@@ -48,10 +49,10 @@ export const readingRoutes = [
       method: 'delete',
       path: '/readings/:id',
       summary: 'Delete a reading permanently, even before its upload arrives',
-      input: { params: idParamsSchema },
+      input: { params: idParamsSchema, query: deletionQuerySchema },
       status: 204,
     },
-    (context, { params }) => deleteReading(context, params.id),
+    (context, { params, query }) => deleteReading(context, params.id, query.device_id),
   ),
 
   defineRoute(

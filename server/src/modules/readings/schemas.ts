@@ -100,4 +100,10 @@ export const readingQuerySchema = z.object({
 });
 export type ReadingQuery = z.output<typeof readingQuerySchema>;
 
+export const deletionQuerySchema = z.object({
+  device_id: idSchema
+    .optional()
+    .describe("Lists a reading that was never uploaded in this device's `recent_reading_ids`."),
+});
+
 export const readingParamsSchema = z.object({ id: idSchema, reading_id: idSchema });
