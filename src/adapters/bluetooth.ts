@@ -31,6 +31,10 @@ export function hasErrorCode(error: unknown, ...codes: BluetoothErrorCode[]): bo
   return error instanceof BluetoothError && codes.includes(error.code);
 }
 
+export function getErrorCode(error: unknown): BluetoothErrorCode {
+  return error instanceof BluetoothError ? error.code : 'operation_failed';
+}
+
 const ERROR_CODES_BY_STATE = {
   off: 'bluetooth_off',
   denied: 'permission_denied',

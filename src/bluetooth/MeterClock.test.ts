@@ -1,21 +1,13 @@
-import { runInThisContext } from 'node:vm';
 import { createForaGlucoseRecord, createForaMeter } from '../../dev/bluetooth/foraMeter';
 import { createGattGlucometer } from '../../dev/bluetooth/gattMeters';
 import { pairSimulatedMeter } from '../../test/bluetooth';
+import { setTimeZone } from '../../test/timeZone';
 
 const SYNC_TIME = '2027-02-11T01:00:00.000Z';
 
 // The sync time is 20:00 on 10 February in the phone's zone.
 beforeEach(() => jest.useFakeTimers({ now: new Date(SYNC_TIME) }));
-afterEach(() => {
-  jest.useRealTimers();
-  setTimeZone('America/New_York');
-});
-
-/** Jest's sandbox has a copy of `process.env`, and only the original affects `Date`. */
-function setTimeZone(timeZone) {
-  runInThisContext('process').env.TZ = timeZone;
-}
+afterEach(() => jest.useRealTimers());
 
 function createMeter(valuesByTime, clockOffsetMinutes = 0) {
   const records = Object.entries(valuesByTime).map(([time, mgdl]) =>

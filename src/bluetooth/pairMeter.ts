@@ -40,3 +40,13 @@ export async function pairMeter(
     await session.disconnect();
   }
 }
+
+/**
+ * Finds the device that another phone paired for the same meter. Its id differs from `device.id`
+ * if the meter has no serial number, and a second id would import the history again.
+ */
+export function findSameDevice(pairedDevices: PairedDevice[], device: PairedDevice) {
+  return pairedDevices.find(
+    ({ model, serial_number }) => model === device.model && serial_number === device.serial_number,
+  );
+}

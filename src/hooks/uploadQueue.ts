@@ -10,7 +10,7 @@ import {
   selectWaitingCount,
 } from '../store/uploadQueue/selectors';
 import { enqueueOperations, uploadQueue } from '../store/uploadQueue/thunks';
-import type { Operation, QueueEntry } from '../store/uploadQueue/types';
+import type { Operation, ReadingEntry } from '../store/uploadQueue/types';
 import { formatReadingDateTime, formatValueWithUnit } from '../utils/readingFormat';
 import { showToast } from '../utils/toast';
 import { useCurrentUser, useIsCurrentUser } from './session';
@@ -19,7 +19,7 @@ import { useIsOnline } from './useIsOnline';
 
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
-const NO_ENTRIES = new Map<string, QueueEntry>();
+const NO_ENTRIES = new Map<string, ReadingEntry>();
 
 function subscribeToFocus(listener: () => void) {
   return focusManager.subscribe(listener);
@@ -66,7 +66,7 @@ export function useUploadStatus() {
 }
 
 /** Maps reading ids to their queue entries. The map is empty for any patient but the user. */
-export function useQueueEntries(patientId: string): ReadonlyMap<string, QueueEntry> {
+export function useQueueEntries(patientId: string): ReadonlyMap<string, ReadingEntry> {
   const entries = useAppSelector(selectCurrentEntries);
   return useIsCurrentUser(patientId) ? entries : NO_ENTRIES;
 }

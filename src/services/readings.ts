@@ -46,8 +46,9 @@ export function updateReading(reading: Reading, token: string) {
   return sendRequest('patch', '/readings/{id}', { path: { id: reading.id }, body, token });
 }
 
-export function deleteReading(id: string, token: string) {
-  return sendRequest('delete', '/readings/{id}', { path: { id }, token });
+export function deleteReading({ id, device_id }: Reading, token: string) {
+  const query = { device_id: device_id ?? undefined };
+  return sendRequest('delete', '/readings/{id}', { path: { id }, query, token });
 }
 
 function convertToInput(reading: Reading): ReadingInput {

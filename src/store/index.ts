@@ -3,13 +3,19 @@ import type { QueryClient } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import type { Adapters } from '../adapters';
 import { configureApiClient } from '../services/apiClient';
+import { devicesSlice } from './devices/slice';
 import { persistReadingCache } from './readingCache';
 import { sessionSlice } from './sessionSlice';
 import { expireSession } from './sessionThunks';
 import { undoableBookingsSlice } from './undoableBookingsSlice';
 import { uploadQueueSlice } from './uploadQueue/slice';
 
-const rootReducer = combineSlices(sessionSlice, undoableBookingsSlice, uploadQueueSlice);
+const rootReducer = combineSlices(
+  devicesSlice,
+  sessionSlice,
+  undoableBookingsSlice,
+  uploadQueueSlice,
+);
 
 interface StoreDependencies {
   adapters: Adapters;
@@ -17,7 +23,7 @@ interface StoreDependencies {
 }
 
 interface ThunkDependencies extends StoreDependencies {
-  /** Held while the stored upload queue is read or written. */
+  /** Held while the stored upload queue or device cache is read or written. */
   queueMutex: Mutex;
   /** Held during an upload, so that requests stay in order. */
   uploadMutex: Mutex;

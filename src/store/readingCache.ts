@@ -15,7 +15,7 @@ import {
   writeVersionedValues,
 } from '../utils/storage';
 import { applyEntries } from './uploadQueue/applyEntries';
-import type { QueueEntry } from './uploadQueue/types';
+import type { ReadingEntry } from './uploadQueue/types';
 
 const FORMAT_VERSION = 1;
 const MAX_STORED_LIST_LENGTH = 50;
@@ -131,7 +131,7 @@ export function dropLaterPages(queryClient: QueryClient, patientId: string) {
 export async function updateReadingCache(
   queryClient: QueryClient,
   userId: string,
-  entries: QueueEntry[],
+  entries: ReadingEntry[],
 ) {
   const queryKey = readingKeys.forPatient(userId);
   // A response that is under way may predate the upload.
@@ -150,7 +150,11 @@ export async function updateReadingCache(
 }
 
 /** Moves every changed reading to the first page. The hooks sort the pages after joining them. */
-function applyToPages(data: ReadingPages, entries: QueueEntry[], kind?: ReadingKind): ReadingPages {
+function applyToPages(
+  data: ReadingPages,
+  entries: ReadingEntry[],
+  kind?: ReadingKind,
+): ReadingPages {
   const changedIds = new Set(entries.map(({ operation }) => operation.reading.id));
   const pages = data.pages.map(({ items, next_cursor }, index) => ({
     items:

@@ -1,4 +1,5 @@
 import type { Adapters } from '../../src/adapters';
+import { createFakeBluetoothTransport } from '../../dev/bluetooth/fakeTransport';
 import { fakeSecureStorage } from '../../dev/fakes/secureStorage';
 import { createTestFileSharing } from './fileSharing';
 import { createTestNotificationCenter } from './notifications';
@@ -7,6 +8,7 @@ import { createTestNotificationCenter } from './notifications';
 export function createTestAdapters(): Adapters {
   return {
     secureStorage: fakeSecureStorage,
+    bluetooth: createFakeBluetoothTransport({ state: 'denied', meters: [] }),
     fileSharing: createTestFileSharing(),
     location: {
       hasPermission: async () => false,
@@ -14,6 +16,7 @@ export function createTestAdapters(): Adapters {
     },
     notifications: createTestNotificationCenter(),
     photoPicker: { pickPhoto: async () => undefined },
+    csvPicker: { pickFile: async () => undefined },
     openSystemSettings: jest.fn(),
     MapView: jest.fn(() => null),
     DateTimePicker: jest.fn(() => null),

@@ -1,7 +1,10 @@
+import { useDeviceRefresh } from '../../hooks/devices';
 import { useAutomaticUpload } from '../../hooks/uploadQueue';
 
 /** A component of its own, so that changes of the queue do not re-render the navigator. */
 export function QueueUploader() {
   useAutomaticUpload();
+  // A meter that another phone paired can then sync offline.
+  useDeviceRefresh();
   return null;
 }

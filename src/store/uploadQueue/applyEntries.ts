@@ -1,14 +1,14 @@
 import type { Reading, ReadingKind } from '../../services/schema.generated';
-import type { QueueEntry } from './types';
+import type { ReadingEntry } from './types';
 
-export function isDeletion({ operation, rejection }: QueueEntry): boolean {
+export function isDeletion({ operation, rejection }: ReadingEntry): boolean {
   return operation.type === 'deleteReading' && rejection === undefined;
 }
 
 /** Returns `readings` as they are after `entries`, newest first and limited to `kind` if given. */
 export function applyEntries(
   readings: Reading[],
-  entries: Iterable<QueueEntry>,
+  entries: Iterable<ReadingEntry>,
   kind?: ReadingKind,
 ): Reading[] {
   const readingsById = new Map(readings.map((reading) => [reading.id, reading]));

@@ -1,9 +1,11 @@
+import type { PairedDevice } from '../../bluetooth/types';
 import { ApiError, getFailureCode } from '../../services/ApiError';
+import { saveDevice, unpairDevice } from '../../services/devices';
 import { deleteReading, updateReading, uploadReadings } from '../../services/readings';
 import type { Reading } from '../../services/schema.generated';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { MAX_BATCH_SIZE } from '../../utils/readingRules';
-import type { QueueEntry } from './types';
+import { isReadingEntry, type QueueEntry } from './types';
 
 export type Batch = [QueueEntry, ...QueueEntry[]];
 /** The reason for each rejected entry of a batch, at the index of that entry. */
@@ -35,18 +37,45 @@ export async function sendBatch(batch: Batch, token: string): Promise<QueueEntry
   }
 }
 
+/** Returns the entries of `queuedEntries` that are accepted, or obsolete after the accepted ones. */
+export function listCompletedEntries(
+  queuedEntries: QueueEntry[],
+  acceptedEntries: QueueEntry[],
+): QueueEntry[] {
+  const sequencesById = new Map(
+    acceptedEntries.map((entry) => [getTargetId(entry), entry.sequence]),
+  );
+  return queuedEntries.filter((entry) => {
+    const acceptedSequence = sequencesById.get(getTargetId(entry));
+    // A reading was sent in its current state, whereas a device's later entries are still pending.
+    return (
+      acceptedSequence !== undefined &&
+      (isReadingEntry(entry) || entry.sequence <= acceptedSequence)
+    );
+  });
+}
+
+function getTargetId({ operation }: QueueEntry): string {
+  return 'reading' in operation ? operation.reading.id : operation.device.id;
+}
+
 async function sendOperations(batch: Batch, token: string): Promise<Rejections> {
   const [{ operation }] = batch;
   switch (operation.type) {
     case 'createReading':
       return sendCreations(
-        batch.map((entry) => entry.operation.reading),
+        batch.filter(isReadingEntry).map((entry) => entry.operation.reading),
         token,
       );
     case 'updateReading':
       return sendUpdate(operation.reading, token);
     case 'deleteReading':
-      await deleteReading(operation.reading.id, token);
+      await deleteReading(operation.reading, token);
+      return [];
+    case 'saveDevice':
+      return sendDevice(operation.device, token);
+    case 'unpairDevice':
+      await unpairDevice(operation.device.id, token);
       return [];
   }
 }
@@ -61,6 +90,15 @@ async function sendCreations(readings: Reading[], token: string): Promise<Reject
       ? getErrorMessage(new ApiError('invalid_input', status, { fieldErrors }))
       : undefined,
   );
+}
+
+async function sendDevice(device: PairedDevice, token: string): Promise<Rejections> {
+  const { id } = await saveDevice(device, token);
+  // A captive portal also responds with 200, and the server rejects readings of an unknown device.
+  if (id !== device.id) {
+    throw new Error(`Expected device ${device.id} in the response, received ${id}`);
+  }
+  return [];
 }
 
 async function sendUpdate(reading: Reading, token: string): Promise<Rejections> {

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '..';
-import type { QueueEntry } from './types';
+import { isReadingEntry, type QueueEntry, type ReadingEntry } from './types';
 
 // A repeated creation does not undo an edit, and nothing undoes a deletion.
 const PRECEDENCE = { createReading: 0, updateReading: 1, deleteReading: 2 };
 
-function canSupersede(entry: QueueEntry, earlierEntry: QueueEntry): boolean {
+function canSupersede(entry: ReadingEntry, earlierEntry: ReadingEntry): boolean {
   return (
     earlierEntry.rejection !== undefined ||
     PRECEDENCE[entry.operation.type] >= PRECEDENCE[earlierEntry.operation.type]
@@ -18,8 +18,8 @@ export function selectEntries(state: RootState): QueueEntry[] {
 
 /** Maps the id of each queued reading to the entry that holds its current state. */
 export const selectCurrentEntries = createSelector(selectEntries, (entries) => {
-  const currentEntries = new Map<string, QueueEntry>();
-  for (const entry of entries) {
+  const currentEntries = new Map<string, ReadingEntry>();
+  for (const entry of entries.filter(isReadingEntry)) {
     const earlierEntry = currentEntries.get(entry.operation.reading.id);
     if (earlierEntry === undefined || canSupersede(entry, earlierEntry)) {
       currentEntries.set(entry.operation.reading.id, entry);
@@ -30,7 +30,8 @@ export const selectCurrentEntries = createSelector(selectEntries, (entries) => {
 
 /**
  * The entries to send, oldest first. Superseded entries are left out, so that a mistyped value that
- * was corrected or deleted offline alerts nobody.
+ * was corrected or deleted offline alerts nobody. A device's entries are never superseded, because
+ * its pairing must precede its readings and its `last_record_index` must follow them.
  */
 export const selectPendingEntries = createSelector(
   selectEntries,
@@ -38,7 +39,10 @@ export const selectPendingEntries = createSelector(
   (entries, currentEntries) =>
     entries
       .filter((entry) => entry.rejection === undefined)
-      .filter((entry) => currentEntries.get(entry.operation.reading.id) === entry),
+      .filter(
+        (entry) =>
+          !isReadingEntry(entry) || currentEntries.get(entry.operation.reading.id) === entry,
+      ),
 );
 
 export const selectRejectedEntries = createSelector(selectCurrentEntries, (currentEntries) =>
@@ -55,9 +59,11 @@ export const selectWaitingCount = createSelector(
         operation.type === 'createReading' ? operation.reading.id : [],
       ),
     );
-    return pendingEntries.filter(
-      ({ operation }) =>
-        operation.type !== 'deleteReading' || !createdIds.has(operation.reading.id),
-    ).length;
+    return pendingEntries
+      .filter(isReadingEntry)
+      .filter(
+        ({ operation }) =>
+          operation.type !== 'deleteReading' || !createdIds.has(operation.reading.id),
+      ).length;
   },
 );

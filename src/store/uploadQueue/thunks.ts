@@ -1,23 +1,13 @@
-import type { Action } from '@reduxjs/toolkit';
 import type { AppThunk } from '..';
 import type { Session } from '../../services/schema.generated';
+import { updateDeviceCache } from '../devices/cache';
 import { updateReadingCache } from '../readingCache';
-import { getNextBatch, sendBatch, type Batch } from './batches';
+import { runStorageTask } from '../runStorageTask';
+import { getNextBatch, listCompletedEntries, sendBatch, type Batch } from './batches';
 import { selectEntries, selectPendingEntries } from './selectors';
 import { entriesAppended, entriesRejected, entriesRemoved, queueLoaded } from './slice';
 import { appendOperations, readQueue, removeEntries, writeEntries } from './storage';
-import type { Operation, QueueEntry } from './types';
-
-/** Runs one storage task at a time, and dispatches its action if `userId` is still signed in. */
-function runStorageTask(userId: string, task: () => Promise<Action>): AppThunk {
-  return (dispatch, getState, { queueMutex }) =>
-    queueMutex.runExclusive(async () => {
-      const action = await task();
-      if (getState().session.current?.user.id === userId) {
-        dispatch(action);
-      }
-    });
-}
+import { isReadingEntry, type Operation, type QueueEntry } from './types';
 
 export function loadQueue(userId: string): AppThunk {
   return runStorageTask(userId, async () => queueLoaded(await readQueue(userId)));
@@ -72,13 +62,11 @@ function uploadBatch({ user, token }: Session, batch: Batch): AppThunk {
 
     const rejectedEntries = sentEntries.filter((entry) => entry.rejection !== undefined);
     const acceptedEntries = sentEntries.filter((entry) => entry.rejection === undefined);
-    const acceptedIds = new Set(acceptedEntries.map(({ operation }) => operation.reading.id));
-    const completedEntries = queuedEntries.filter(({ operation }) =>
-      acceptedIds.has(operation.reading.id),
-    );
+    const completedEntries = listCompletedEntries(queuedEntries, acceptedEntries);
 
-    // The cache changes before the queue does, so a reading never disappears from the screen.
-    await updateReadingCache(queryClient, user.id, acceptedEntries);
+    // The caches change before the queue does, so nothing disappears from the screen.
+    await dispatch(updateDeviceCache(user.id, acceptedEntries));
+    await updateReadingCache(queryClient, user.id, acceptedEntries.filter(isReadingEntry));
     await dispatch(dequeueEntries(user.id, completedEntries));
     await dispatch(saveRejections(user.id, rejectedEntries));
   };

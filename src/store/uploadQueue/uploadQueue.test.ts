@@ -149,7 +149,7 @@ describe('an edit of a reading that no longer exists', () => {
   it('is dropped after a deletion on another phone', async () => {
     await phone.enqueue('createReading', reading);
     await phone.upload();
-    await deleteReading(reading.id, 'maria');
+    await deleteReading(reading, 'maria');
     await phone.enqueue('updateReading', editedReading);
 
     await phone.upload();

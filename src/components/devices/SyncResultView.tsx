@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import type { SyncResult } from '../../bluetooth/types';
+import { useReadings } from '../../hooks/readings';
+import { useCurrentUser } from '../../hooks/session';
+import { formatNumber } from '../../utils/numberFormat';
+import { Banner } from '../common/Banner';
+import { ReadingRow } from '../readings/ReadingRow';
+import { BluetoothErrorBanner } from './BluetoothErrorBanner';
+import { formatClockError, formatOtherCounts } from './deviceFormat';
+import { SkippedRecords } from './SkippedRecords';
+
+export function SyncResultView({ result }: { result: SyncResult }) {
+  const { t } = useTranslation();
+  const patientId = useCurrentUser().id;
+  const { summary, errorCode } = result;
+  const { addedCount: count, skippedCount, wrongClock, futureRecords } = summary;
+  const newestId = result.readings.at(-1)?.id;
+  // Read from the list, so that the row disappears when the user deletes the reading.
+  const newestReading = useReadings(patientId).readings.find(({ id }) => id === newestId);
+
+  return (
+    <>
+      {errorCode !== null && <BluetoothErrorBanner code={errorCode} />}
+      {(errorCode === null || count > 0) && (
+        <Banner
+          tone={count > 0 ? 'success' : 'info'}
+          icon={count > 0 ? 'checkmark-circle' : 'information-circle'}
+          title={t('devices.result.added', { count, countText: formatNumber(count) })}
+          message={formatOtherCounts(summary)}
+        />
+      )}
+      {newestReading && <ReadingRow patientId={patientId} reading={newestReading} hasDate />}
+      {(wrongClock !== null || futureRecords.length > 0) && (
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          title={formatClockError(wrongClock?.offsetMinutes ?? null)}
+          message={t('devices.clock.hint')}
+        />
+      )}
+      {skippedCount > 0 && <SkippedRecords summary={summary} />}
+    </>
+  );
+}

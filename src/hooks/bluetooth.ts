@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import type { BluetoothState } from '../adapters/bluetooth';
+import type { ConnectOptions } from '../bluetooth/connectToDevice';
+import { pairMeter } from '../bluetooth/pairMeter';
+import { scanForMeters } from '../bluetooth/scanForMeters';
+import type { DiscoveredMeter, SyncProgress } from '../bluetooth/types';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { syncDevice } from '../store/devices/syncDevice';
+import { playSuccessHaptic } from '../utils/haptics';
+import { useCurrentUser } from './session';
+import { useAppDispatch } from './store';
+
+/** Requests the permission and then follows the state, which is undefined during the prompt. */
+export function useBluetoothState(): BluetoothState | undefined {
+  const { bluetooth } = useAdapters();
+  const [state, setState] = useState<BluetoothState>();
+  const hasState = state !== undefined;
+
+  useEffect(() => {
+    bluetooth.requestPermission().then(setState, () => setState('denied'));
+  }, [bluetooth]);
+  useEffect(
+    () => (hasState ? bluetooth.subscribeToState(setState) : undefined),
+    [bluetooth, hasState],
+  );
+
+  return state;
+}
+
+/** A mutation whose signal aborts on `cancel`, on the next call and on unmount. */
+function useAbortableMutation<Result, Input = void>(
+  runTask: (signal: AbortSignal, input: Input) => Promise<Result>,
+) {
+  const controllerRef = useRef<AbortController>(undefined);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const mutation = useMutation({
+    mutationFn: (input: Input) => {
+      controllerRef.current?.abort();
+      controllerRef.current = new AbortController();
+      return runTask(controllerRef.current.signal, input);
+    },
+  });
+  return { ...mutation, cancel: () => controllerRef.current?.abort() };
+}
+
+/** Starts a scan on mount. `meters` grows as they are found. */
+export function useMeterScan() {
+  const { bluetooth } = useAdapters();
+  const [meters, setMeters] = useState<DiscoveredMeter[]>([]);
+  const scan = useAbortableMutation((signal) => {
+    setMeters([]);
+    const onMeter = (meter: DiscoveredMeter) => setMeters((previous) => [...previous, meter]);
+    return scanForMeters(bluetooth, { onMeter, signal });
+  });
+
+  const { mutate: startScan } = scan;
+  useEffect(() => startScan(), [startScan]);
+
+  return { ...scan, meters };
+}
+
+export function useMeterPairing() {
+  const { bluetooth } = useAdapters();
+  const ownerId = useCurrentUser().id;
+  return useAbortableMutation((signal, meter: DiscoveredMeter) =>
+    pairMeter(bluetooth, { meter, ownerId, signal }),
+  );
+}
+
+/** `progress` is undefined until the meter is connected. */
+export function useMeterSync() {
+  const dispatch = useAppDispatch();
+  const userId = useCurrentUser().id;
+  const [progress, setProgress] = useState<SyncProgress>();
+
+  const sync = useAbortableMutation(async (signal, options: Omit<ConnectOptions, 'signal'>) => {
+    setProgress(undefined);
+    const result = await dispatch(
+      syncDevice(userId, { ...options, signal, onProgress: setProgress }),
+    );
+    if (result.errorCode === null) {
+      playSuccessHaptic();
+    }
+    return result;
+  });
+  return { ...sync, progress };
+}
+
+export type MeterSync = ReturnType<typeof useMeterSync>;
