@@ -30,9 +30,9 @@ export function NearbyMeterCard(props: NearbyMeterCardProps) {
   return (
     <Card>
       <Row isSpread canWrap>
-        <Row gap="md" style={styles.shrinkable}>
+        <Row gap="md" style={styles.summary}>
           <IconTile icon={DEVICE_ICONS[kind]} tone="neutral" size={44} />
-          <View style={styles.shrinkable}>
+          <View style={styles.texts}>
             <Text variant="item">{model}</Text>
             <Text variant="caption" color="secondaryText">
               {t(`devices.kinds.${kind}`)}
@@ -45,16 +45,19 @@ export function NearbyMeterCard(props: NearbyMeterCardProps) {
           </View>
         </Row>
         {!isPairing && (
-          <Button
-            label={t(canSync ? 'devices.pairing.pair' : 'devices.unsupported.options')}
-            accessibilityLabel={t(`devices.${canSync ? 'pairing' : 'unsupported'}.label`, {
-              model,
-            })}
-            variant="tinted"
-            isCompact
-            isDisabled={isDisabled}
-            onPress={onPair}
-          />
+          <View style={styles.action}>
+            {' '}
+            <Button
+              label={t(canSync ? 'devices.pairing.pair' : 'devices.unsupported.options')}
+              accessibilityLabel={t(`devices.${canSync ? 'pairing' : 'unsupported'}.label`, {
+                model,
+              })}
+              variant="tinted"
+              isCompact
+              isDisabled={isDisabled}
+              onPress={onPair}
+            />
+          </View>
         )}
       </Row>
       {isPairing && (
@@ -68,4 +71,9 @@ export function NearbyMeterCard(props: NearbyMeterCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  summary: { flexBasis: '75%', flexGrow: 100 },
+  texts: { flex: 1 },
+  // With large text, the button wraps and then fills its own line.
+  action: { flexGrow: 1 },
+});
