@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import type { UserContext } from '../../http/route.js';
 import { buildParticipantCondition, buildUpcomingCondition } from '../appointments/queries.js';

@@ -1,5 +1,8 @@
 import { differenceInMilliseconds, max, min, subHours } from 'date-fns';
+import { count, sql } from 'drizzle-orm';
 import { isNotNil } from 'es-toolkit';
+import type { Executor } from '../../../db/client.js';
+import { getSingleRow } from '../../../db/rows.js';
 import type { Context } from '../../../dependencies.js';
 import type { UserContext } from '../../../http/route.js';
 import { FLAG_THRESHOLDS } from '../../../reading-rules/flags.js';
@@ -38,16 +41,28 @@ export async function getTrend(context: UserContext, patientId: string, query: T
 
 export type Trend = Awaited<ReturnType<typeof getTrend>>;
 
-async function getSeries({ db, now }: Context, filter: ReadingFilter) {
-  const points = await db
+function selectPoints(db: Executor, filter: ReadingFilter) {
+  return db
     .select()
     .from(readings)
     .where(buildFilterCondition(filter))
     .orderBy(readings.measured_at, readings.id)
     .limit(MAX_POINT_COUNT + 1);
-  const firstMeasuredAt = points[0]?.measured_at ?? now;
-  if (points.length <= MAX_POINT_COUNT) {
-    return { points, buckets: [], firstMeasuredAt };
+}
+
+async function getSeries({ db, now }: Context, filter: ReadingFilter) {
+  const points = selectPoints(db, filter).as('points');
+  const { pointCount, firstMeasuredAt } = await db
+    .select({
+      pointCount: count(),
+      firstMeasuredAt: sql`coalesce(min(${points.measured_at}), ${now})`.mapWith(
+        readings.measured_at,
+      ),
+    })
+    .from(points)
+    .then(getSingleRow);
+  if (pointCount <= MAX_POINT_COUNT) {
+    return { points: await selectPoints(db, filter), buckets: [], firstMeasuredAt };
   }
   const buckets = await listBuckets(db, filter, differenceInMilliseconds(now, firstMeasuredAt));
   return { points: [], buckets, firstMeasuredAt };
