@@ -15,6 +15,7 @@ export function createFakeFileSharing(): FileSharing {
           Object.assign(document.createElement('a'), { href, download: fileName }).click();
           return Promise.resolve();
         },
+        deleteFile: () => chunks.splice(0),
       };
     },
     deleteFiles: () => objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url)),

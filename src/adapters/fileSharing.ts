@@ -2,6 +2,7 @@ export interface ShareableFile {
   appendBytes: (bytes: Uint8Array) => void;
   /** Resolves when the share sheet closes. */
   openShareSheet: () => Promise<void>;
+  deleteFile: () => void;
 }
 
 export interface FileSharing {

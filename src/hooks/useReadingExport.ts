@@ -1,27 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../contexts/AdaptersContext';
 import { downloadExport } from '../services/readings';
 import { uploadQueue } from '../store/uploadQueue/thunks';
 import { getLocalDate } from '../utils/localTime';
 import { formatNumber } from '../utils/numberFormat';
 import { showErrorToast, showToast } from '../utils/toast';
 import { useAppDispatch } from './store';
+import { useFileDownload } from './useFileDownload';
 
 /** Uploads the queue and shares the whole history as CSV. The mutation's data is the row count. */
 export function useReadingExport() {
   const { t } = useTranslation();
-  const { fileSharing } = useAdapters();
+  const downloadToFile = useFileDownload();
   const dispatch = useAppDispatch();
 
   return useMutation({
     mutationFn: async () => {
       await dispatch(uploadQueue());
-      const file = fileSharing.createFile(
-        `wellnear-readings-${getLocalDate(Date.now())}.csv`,
-        'text/csv',
-      );
-      const count = await downloadExport(file.appendBytes);
+      const fileName = `wellnear-readings-${getLocalDate(Date.now())}.csv`;
+      const { file, result: count } = await downloadToFile(fileName, 'text/csv', downloadExport);
       showToast({
         tone: 'success',
         title: t('account.export.ready', { count, countText: formatNumber(count) }),
@@ -29,9 +26,6 @@ export function useReadingExport() {
       await file.openShareSheet();
       return count;
     },
-    onError: (error) => {
-      showErrorToast(error);
-      fileSharing.deleteFiles();
-    },
+    onError: showErrorToast,
   });
 }

@@ -1,4 +1,4 @@
-import axios, { AxiosError, isAxiosError } from 'axios';
+import axios, { AxiosError, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { ApiError, createResponseError } from './ApiError';
 import type { ErrorBody } from './schema.generated';
 import type { Method, PathFor, RequestInput, ResponseBody } from './types';
@@ -17,6 +17,9 @@ interface RequestOptions {
   signal?: AbortSignal;
   /** Replaces the token of the current session. */
   token?: string;
+  config?: Pick<AxiosRequestConfig, 'timeout' | 'onUploadProgress'>;
+  /** Required for an ArrayBuffer `body`. */
+  contentType?: string;
 }
 
 export const apiClient = axios.create({
@@ -53,16 +56,18 @@ export async function sendRequest<M extends Method, P extends PathFor<M>>(
   pathTemplate: P,
   options: RequestInput<M, P> & RequestOptions,
 ): Promise<ResponseBody<M, P>> {
-  const { path, query, body, signal, token = getSessionToken() }: RequestOptions = options;
+  const { path, query, body, signal, config, contentType }: RequestOptions = options;
+  const token = options.token ?? getSessionToken();
   try {
     const response = await apiClient.request<ResponseBody<M, P>>({
+      ...config,
       method,
       url: pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
         encodeURIComponent(path?.[name] ?? ''),
       ),
       params: query,
       data: body,
-      headers: { Authorization: token && `Bearer ${token}` },
+      headers: { Authorization: token && `Bearer ${token}`, 'Content-Type': contentType },
       signal,
     });
     return response.data;

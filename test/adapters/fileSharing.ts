@@ -11,6 +11,7 @@ export function createTestFileSharing() {
       return {
         appendBytes: (bytes) => files.set(fileName, files.get(fileName) + Buffer.from(bytes)),
         openShareSheet: async () => void sharedTexts.push(files.get(fileName)),
+        deleteFile: () => files.delete(fileName),
       };
     },
     deleteFiles: () => files.clear(),

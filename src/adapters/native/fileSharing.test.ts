@@ -27,6 +27,15 @@ it('replaces an earlier file of the same name', async () => {
   expect(await new File(FILE_URI).text()).toBe('second');
 });
 
+it('deletes one file and keeps the others', () => {
+  writeFile('Time');
+
+  nativeFileSharing.createFile('report.pdf', 'application/pdf').deleteFile();
+
+  expect(new File('file:///mock/cache/shared-files/report.pdf').exists).toBe(false);
+  expect(new File(FILE_URI).exists).toBe(true);
+});
+
 it('deletes its files, and succeeds when there are none', () => {
   writeFile('Time');
 

@@ -4,6 +4,12 @@ import type { FileSharing } from '../fileSharing';
 
 const DIRECTORY_NAME = 'shared-files';
 
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
 export const nativeFileSharing: FileSharing = {
   createFile(fileName, mimeType) {
     const file = new File(Paths.cache, DIRECTORY_NAME, fileName);
@@ -12,13 +18,9 @@ export const nativeFileSharing: FileSharing = {
       appendBytes: (bytes) => file.write(bytes, { append: true }),
       // The file outlives the sheet, because on Android the receiving app may read it later.
       openShareSheet: () => shareAsync(file.uri, { mimeType }),
+      deleteFile: () => deleteIfExists(file),
     };
   },
 
-  deleteFiles() {
-    const directory = new Directory(Paths.cache, DIRECTORY_NAME);
-    if (directory.exists) {
-      directory.delete();
-    }
-  },
+  deleteFiles: () => deleteIfExists(new Directory(Paths.cache, DIRECTORY_NAME)),
 };
