@@ -3,7 +3,8 @@ import { Animated, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, spacing } from '../../constants/theme';
 
-const SLIDE_DISTANCE = 120;
+/** Less than half of MIN_TOUCH_SIZE, so that a button does not slide out from under a press. */
+const SLIDE_DISTANCE = 16;
 
 /** Slides a Card in over the header. The rest of the screen stays usable. */
 export function TopOverlay({ children }: PropsWithChildren) {
