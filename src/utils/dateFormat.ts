@@ -61,8 +61,9 @@ export function formatRelativeDate(date: LocalDate, timeZone?: TimeZone): string
   }
 }
 
+/** Uses no-break spaces, so that "PM" never wraps to a line of its own. */
 export function formatTime(instant: Instant, timeZone?: TimeZone): string {
-  return TIME_FORMAT.format(getWallClock(instant, timeZone));
+  return TIME_FORMAT.format(getWallClock(instant, timeZone)).replace(/\s/g, '\u00A0');
 }
 
 /** Returns text such as "Today, 3:30 PM". */
