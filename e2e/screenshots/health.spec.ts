@@ -1,13 +1,7 @@
-import { notifications } from '../../server/src/modules/notifications/tables';
 import { createPatient } from '../../server/test/factories/users';
 import { chooseOption, fillField, getVisibleText, openTab, pressButton } from '../support/actions';
 import { addBloodPressure, addGlucose, openHealth, swipeLeft } from '../support/readings';
 import { captureScreen, scrollToTop, test, TEST_LOGINS } from '../support/screenshots';
-
-// An unread notification would cover the top of the screen.
-test.beforeEach(async ({ server }) => {
-  await server.db.update(notifications).set({ read_at: server.clock.getCurrentTime() });
-});
 
 test('health and charts', async ({ openApp }) => {
   const page = await openHealth(openApp, TEST_LOGINS.patient);

@@ -1,13 +1,7 @@
-import { notifications } from '../../server/src/modules/notifications/tables';
 import { createAppointment } from '../../server/test/factories/scheduling';
 import { createDoctor, createPatient } from '../../server/test/factories/users';
 import { chooseOption, fillField, getVisibleText, openTab, pressButton } from '../support/actions';
 import { captureScreen, test, TEST_LOGINS } from '../support/screenshots';
-
-// The seed includes an unread cancellation, whose notice covers the top of the screen.
-test.beforeEach(async ({ server }) => {
-  await server.db.update(notifications).set({ read_at: server.clock.getCurrentTime() });
-});
 
 function pressFirstButton(page, name) {
   return page.getByRole('button', { name }).first().click();

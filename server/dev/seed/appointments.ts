@@ -1,5 +1,5 @@
 import { subDays, subHours } from 'date-fns';
-import { and, eq, gte, lt } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt } from 'drizzle-orm';
 import { getSingleRow } from '../../src/db/rows.js';
 import type { Context } from '../../src/dependencies.js';
 import type { UserContext } from '../../src/http/route.js';
@@ -41,6 +41,14 @@ export async function seedBooking(patient: UserContext, slotId: string, bookedAt
 
 export function seedReminder(context: Context, { id, starts_at }: Appointment): Promise<void> {
   return sendReminder({ ...context, now: subHours(starts_at, 1) }, { appointment_id: id });
+}
+
+/** An unread one would cover the first screen of a test login with a notice. */
+export async function markUrgentNotificationsRead({ db, now }: Context): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ read_at: now })
+    .where(inArray(notifications.type, ['appointment_cancelled', 'reading_alert']));
 }
 
 export async function markOldNotificationsRead({ db, now }: Context): Promise<void> {

@@ -11,6 +11,7 @@ import { acceptInvite } from '../../src/modules/sharing/invite-acceptance.js';
 import { createInvite } from '../../src/modules/sharing/invites.js';
 import type { Scope } from '../../src/modules/sharing/tables.js';
 import { lockUser } from '../../src/modules/users/lock.js';
+import { markUrgentNotificationsRead } from './appointments.js';
 import type { DemoPatients } from './patients.js';
 
 const SCOPE_BY_PATIENT_NAME: Record<string, Scope> = {
@@ -25,7 +26,8 @@ const SCOPE_BY_PATIENT_NAME: Record<string, Scope> = {
 };
 
 /** The latest low or very high reading gives an alert, and those before it a summary. */
-export async function seedAlerts({ db, now, user }: UserContext): Promise<void> {
+export async function seedAlerts(patient: UserContext): Promise<void> {
+  const { db, now, user } = patient;
   const isRecent = gte(readings.measured_at, subDays(now, 30));
   const [latestReading, ...earlierReadings] = await db
     .select()
@@ -38,6 +40,7 @@ export async function seedAlerts({ db, now, user }: UserContext): Promise<void> 
     await createAlerts(tx, user.id, earlierReadings, subDays(now, 17));
     await createAlerts(tx, user.id, [latestReading], addMinutes(latestReading.measured_at, 1));
   });
+  await markUrgentNotificationsRead(patient);
 }
 
 export async function seedSharing(doctor: UserContext, patients: DemoPatients): Promise<void> {
