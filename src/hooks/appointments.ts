@@ -5,11 +5,13 @@ import type { QueryParams } from '../services/types';
 import { doctorKeys, SLOT_REFRESH_INTERVAL_MS } from './doctors';
 import { FIRST_CURSOR, selectItems } from './pagination';
 import { scheduleKeys } from './schedule';
+import { SHARED_DATA_POLL_INTERVAL_MS } from './sharing/pollInterval';
 
 export type AppointmentPeriod = NonNullable<QueryParams<'get', '/appointments'>['period']>;
 
 export const appointmentKeys = {
   all: ['appointments'],
+  details: ['appointments', 'detail'],
   forPeriod: (period: AppointmentPeriod) => ['appointments', 'list', period],
   forDetail: (appointmentId: string) => ['appointments', 'detail', appointmentId],
 };
@@ -31,7 +33,8 @@ export function useAppointment(appointmentId: string) {
   return useQuery({
     queryKey: appointmentKeys.forDetail(appointmentId),
     queryFn: ({ signal }) => fetchAppointment(appointmentId, signal),
-    refetchInterval: SLOT_REFRESH_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.data?.sharing ? SHARED_DATA_POLL_INTERVAL_MS : SLOT_REFRESH_INTERVAL_MS,
   });
 }
 

@@ -9,13 +9,8 @@ import {
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 import { getFailureCode } from '../services/ApiError';
-import { fetchLatestReadings, fetchReading, fetchReadings, fetchTrend } from '../services/readings';
-import {
-  readingKindValues,
-  type Reading,
-  type ReadingKind,
-  type TrendRange,
-} from '../services/schema.generated';
+import { fetchReading, fetchReadings, fetchTrend } from '../services/readings';
+import type { Reading, ReadingKind, TrendRange } from '../services/schema.generated';
 import { dropLaterPages, readingKeys } from '../store/readingCache';
 import { applyEntries, isDeletion } from '../store/uploadQueue/applyEntries';
 import { uploadQueue } from '../store/uploadQueue/thunks';
@@ -23,30 +18,6 @@ import { FIRST_CURSOR, selectItems } from './pagination';
 import { useIsCurrentUser } from './session';
 import { useAppDispatch } from './store';
 import { useQueueEntries } from './uploadQueue';
-
-const ACCESS_POLL_INTERVAL_MS = 5000;
-
-/** The kinds of the patient's readings that the user may read. They are empty after a 403. */
-export function useReadableKinds(patientId: string) {
-  const isOwner = useIsCurrentUser(patientId);
-  return useQuery({
-    queryKey: readingKeys.forAccess(patientId),
-    queryFn: async ({ signal }): Promise<readonly ReadingKind[]> => {
-      try {
-        return (await fetchLatestReadings(patientId, signal)).kinds;
-      } catch (error) {
-        if (getFailureCode(error) === 'forbidden') {
-          return [];
-        }
-        throw error;
-      }
-    },
-    initialData: isOwner ? readingKindValues : undefined,
-    enabled: !isOwner,
-    refetchInterval: ACCESS_POLL_INTERVAL_MS,
-    gcTime: 0,
-  });
-}
 
 /** Another patient's data leaves memory with its screen, and a 403 checks the access at once. */
 function useAccessPolicy(patientId: string) {

@@ -6,12 +6,14 @@ import { getLocalDate, type LocalDate } from '../utils/localTime';
 import type { ScheduleRange } from '../utils/scheduleRange';
 import { SLOT_REFRESH_INTERVAL_MS } from './doctors';
 import { useCurrentUser } from './session';
+import { SHARED_DATA_POLL_INTERVAL_MS } from './sharing/pollInterval';
 
 export type SlotsByDate = Partial<Record<LocalDate, ScheduleSlot[]>>;
 
 export const scheduleKeys = {
   all: ['schedule'],
   availability: ['schedule', 'availability'],
+  slots: ['schedule', 'slots'],
   forRange: (range: ScheduleRange) => ['schedule', 'slots', range],
 };
 
@@ -36,7 +38,10 @@ export function useSchedule(range: ScheduleRange) {
     queryKey: scheduleKeys.forRange(range),
     queryFn: ({ signal }) => fetchSchedule(range, signal),
     select: groupSlotsByDate,
-    refetchInterval: SLOT_REFRESH_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.data?.items.some((slot) => slot.appointment?.sharing)
+        ? SHARED_DATA_POLL_INTERVAL_MS
+        : SLOT_REFRESH_INTERVAL_MS,
     subscribed: useIsFocused(),
   });
 }

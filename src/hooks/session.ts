@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { requestLoginCode } from '../services/auth';
 import type { Credentials, User } from '../services/schema.generated';
-import { restoreSession, signIn, signOut } from '../store/sessionThunks';
+import { deleteAccount, restoreSession, signIn, signOut } from '../store/sessionThunks';
 import { showErrorToast } from '../utils/toast';
 import { useAppDispatch, useAppSelector } from './store';
 
@@ -41,6 +41,12 @@ export function useRequestLoginCode() {
 export function useSignIn() {
   const dispatch = useAppDispatch();
   return useMutation({ mutationFn: (credentials: Credentials) => dispatch(signIn(credentials)) });
+}
+
+export function useDeleteAccount() {
+  const dispatch = useAppDispatch();
+  const { id } = useCurrentUser();
+  return useMutation({ mutationFn: () => dispatch(deleteAccount(id)), onError: showErrorToast });
 }
 
 export function useSignOut() {

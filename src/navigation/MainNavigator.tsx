@@ -8,15 +8,22 @@ import { AddSlotsScreen } from '../screens/doctor/AddSlotsScreen';
 import { AvailabilityScreen } from '../screens/doctor/AvailabilityScreen';
 import { DoctorFormScreen } from '../screens/doctor/DoctorFormScreen';
 import { DevicesScreen } from '../screens/patient/DevicesScreen';
+import { ImportScreen } from '../screens/patient/ImportScreen';
+import { InviteScreen } from '../screens/patient/InviteScreen';
 import { PatientFormScreen } from '../screens/patient/PatientFormScreen';
 import { RateVisitScreen } from '../screens/patient/RateVisitScreen';
 import { ReadingFormScreen } from '../screens/patient/ReadingFormScreen';
 import { RescheduleScreen } from '../screens/patient/RescheduleScreen';
+import { SharedWithMeScreen } from '../screens/patient/SharedWithMeScreen';
+import { SharingScreen } from '../screens/patient/SharingScreen';
+import { AcceptInviteScreen } from '../screens/shared/AcceptInviteScreen';
+import { DeleteAccountScreen } from '../screens/shared/DeleteAccountScreen';
 import { DoctorProfileScreen } from '../screens/shared/DoctorProfileScreen';
 import { NotificationSettingsScreen } from '../screens/shared/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
 import { ReadingDetailScreen } from '../screens/shared/ReadingDetailScreen';
 import { ReadingHistoryScreen } from '../screens/shared/ReadingHistoryScreen';
+import { SharedPatientScreen } from '../screens/shared/SharedPatientScreen';
 import { VisitDetailScreen } from '../screens/shared/VisitDetailScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_OPTIONS } from './Stack';
@@ -47,6 +54,13 @@ export function MainNavigator() {
         <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
         <Stack.Screen name="ReadingForm" component={ReadingFormScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Sharing" component={SharingScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
+        <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+        <Stack.Screen name="SharedWithMe" component={SharedWithMeScreen} />
+        <Stack.Screen name="SharedPatient" component={SharedPatientScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
       <QueueUploader />
       <UndoBars />

@@ -26,7 +26,7 @@ export function openPayloadScreen(payload: NotificationPayload): void {
   } else if (type === 'reading_summary') {
     navigationRef.navigate('ReadingHistory', { patientId });
   } else if (type === 'invite_accepted') {
-    navigationRef.navigate('Home', { screen: 'AccountTab' }, { pop: true });
+    navigationRef.navigate('Sharing');
   } else {
     navigationRef.navigate('Notifications');
   }

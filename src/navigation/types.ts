@@ -27,6 +27,12 @@ export type ScreenParams = {
   /** Edits `reading`, or adds a reading of `kind`. */
   ReadingForm: { kind?: ReadingKind; reading?: Reading } | undefined;
   Devices: { startSync?: boolean } | undefined;
+  Import: undefined;
+  Sharing: undefined;
+  Invite: undefined;
+  AcceptInvite: undefined;
+  SharedWithMe: undefined;
+  SharedPatient: { patientId: string };
   PatientList: undefined;
   Visits: undefined;
   Schedule: undefined;
@@ -40,6 +46,7 @@ export type ScreenParams = {
   NotificationSettings: undefined;
   Account: undefined;
   EditProfile: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof ScreenParams> = NativeStackScreenProps<

@@ -10,6 +10,10 @@ export function updateAccount(changes: UserChanges) {
   return sendRequest('patch', '/me', { body: changes });
 }
 
+export function deleteUser() {
+  return sendRequest('delete', '/me', {});
+}
+
 export function saveDoctorProfile(profile: DoctorProfileInput) {
   return sendRequest('put', '/me/doctor-profile', { body: profile });
 }

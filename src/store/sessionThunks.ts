@@ -1,9 +1,17 @@
 import { t } from 'i18next';
+import { deleteUser } from '../services/account';
 import type { AppThunk } from '.';
 import { getFailureCode } from '../services/ApiError';
 import { createSession, deleteSession } from '../services/auth';
 import type { Credentials, Session, User } from '../services/schema.generated';
-import { readStoredValue, removeStoredValue, writeStoredValue } from '../utils/storage';
+import {
+  getUserKey,
+  listStoredKeys,
+  readStoredValue,
+  removeStoredValue,
+  removeStoredValues,
+  writeStoredValue,
+} from '../utils/storage';
 import { showToast } from '../utils/toast';
 import { removeReadingCache, restoreReadingCache } from './readingCache';
 import { sessionEnded, sessionStarted, userUpdated } from './sessionSlice';
@@ -15,6 +23,11 @@ export const TOKEN_KEY = 'session-token';
 const ENDED_TOKEN_KEY = 'ended-session-token';
 /** The user is stored too, so that the app opens signed in while offline. */
 export const USER_KEY = 'session-user';
+
+/** This key is set from a deletion request until a response shows whether the account exists. */
+function getPendingDeletionKey(userId: string): string {
+  return getUserKey(userId, 'pending-deletion');
+}
 
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { adapters }) => {
@@ -51,6 +64,7 @@ export function saveUser(user: User): AppThunk {
     if (getState().session.current?.user.id === user.id) {
       dispatch(userUpdated(user));
       await writeStoredValue(USER_KEY, user);
+      await removeStoredValue(getPendingDeletionKey(user.id));
     }
   };
 }
@@ -70,10 +84,42 @@ function endSession(): AppThunk {
   };
 }
 
+/** Handles a 401. After a deletion request without a response, it means that the deletion succeeded. */
 export function expireSession(): AppThunk {
-  return async (dispatch) => {
-    showToast({ tone: 'info', title: t('errors.unauthenticated') });
+  return async (dispatch, getState) => {
+    const userId = getState().session.current?.user.id;
     await dispatch(endSession());
+    if (userId !== undefined && (await readStoredValue<true>(getPendingDeletionKey(userId)))) {
+      await dispatch(completeDeletion(userId));
+    } else {
+      showToast({ tone: 'info', title: t('errors.unauthenticated') });
+    }
+  };
+}
+
+export function deleteAccount(userId: string): AppThunk {
+  return async (dispatch) => {
+    await writeStoredValue(getPendingDeletionKey(userId), true);
+    try {
+      await deleteUser();
+    } catch (error) {
+      // The API client has already dispatched expireSession for a 401.
+      if (getFailureCode(error) === 'unauthenticated') {
+        return;
+      }
+      throw error;
+    }
+    await dispatch(endSession());
+    await dispatch(completeDeletion(userId));
+  };
+}
+
+function completeDeletion(userId: string): AppThunk {
+  return async (_dispatch, _getState, { queueMutex }) => {
+    await queueMutex.runExclusive(async () =>
+      removeStoredValues(await listStoredKeys(getUserKey(userId, ''))),
+    );
+    showToast({ tone: 'success', title: t('account.deletion.done') });
   };
 }
 

@@ -11,6 +11,7 @@ export function createAccountHandlers({ user }) {
     'DELETE /auth/session': () => undefined,
     'GET /me': () => account,
     'PATCH /me': ({ body }) => Object.assign(account, body),
+    'DELETE /me': () => undefined,
     'PUT /me/doctor-profile': ({ body }) => {
       account.doctor_profile = buildDoctor({ ...account.doctor_profile, ...body });
       return account.doctor_profile;

@@ -1,4 +1,5 @@
 import { buildAppointment, buildRating } from '../factories/scheduling';
+import { buildAppointmentSharing } from '../factories/sharing';
 import { createPage, FakeApiError } from './FakeApi';
 
 function isUpcoming({ status, ends_at }) {
@@ -62,6 +63,8 @@ export function createAppointmentHandlers({ slots = [], appointments: initialApp
       updateAppointment(params.id, { status: 'completed' }),
     'POST /appointments/:id/no-show': ({ params }) =>
       updateAppointment(params.id, { status: 'no_show' }),
+    'POST /appointments/:id/share': ({ params, body }) =>
+      updateAppointment(params.id, { sharing: buildAppointmentSharing(body) }),
     'POST /ratings': ({ body }) =>
       updateAppointment(body.appointment_id, { rating: buildRating(body), ratable_until: null })
         .rating,

@@ -13,7 +13,7 @@ interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   renderItem: (item: Item, index: number) => ReactElement;
   /** Scrolls with the list, and shows in every state. */
-  header: ReactNode;
+  header?: ReactNode;
   emptyState: ReactNode;
   /** Replaces refetching `query` on pull to refresh. */
   onRefresh?: () => Promise<unknown>;

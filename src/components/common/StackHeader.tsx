@@ -10,12 +10,13 @@ import { Text } from './Text';
 
 interface StackHeaderProps {
   title: string;
+  subtitle?: string;
   /** An IconButton at the trailing edge. */
   action?: ReactNode;
 }
 
 /** The header of a pushed screen: a back button and a centred title. */
-export function StackHeader({ title, action }: StackHeaderProps) {
+export function StackHeader({ title, subtitle, action }: StackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -28,16 +29,16 @@ export function StackHeader({ title, action }: StackHeaderProps) {
           onPress={() => navigation.goBack()}
           isInHeader
         />
-        <Text
-          role="heading"
-          variant="heading"
-          color="onPrimary"
-          isCentered
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading" color="onPrimary" isCentered numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text color="onPrimary" isCentered numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
         <View style={styles.action}>{action}</View>
       </Row>
     </HeaderPanel>
@@ -45,6 +46,6 @@ export function StackHeader({ title, action }: StackHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  titles: { flex: 1 },
   action: { minWidth: MIN_TOUCH_SIZE },
 });

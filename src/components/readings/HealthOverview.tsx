@@ -6,13 +6,12 @@ import { useReadings, useReadingsRefresh } from '../../hooks/readings';
 import { useIsCurrentUser } from '../../hooks/session';
 import { useUploadStatus } from '../../hooks/uploadQueue';
 import type { ReadingKind } from '../../services/schema.generated';
-import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
 import { QueryContent } from '../common/QueryContent';
 import { Row } from '../common/Row';
 import { ScrollContent } from '../common/ScrollContent';
+import { SectionHeading } from '../common/SectionHeading';
 import { StaleDataBanner } from '../common/StaleDataBanner';
-import { Text } from '../common/Text';
 import { TrendSection } from '../trends/TrendSection';
 import { IncompleteListBanner } from './IncompleteListBanner';
 import { LatestReadingTile } from './LatestReadingTile';
@@ -28,12 +27,16 @@ interface HealthOverviewProps {
   header: ReactNode;
   /** Shows below the latest values, and also until the readings have loaded. */
   actions?: ReactNode;
+  /** Shows below the trends. */
+  trendActions?: ReactNode;
+  /** Shows below the recent readings. */
+  footer: ReactNode;
   emptyState: ReactNode;
 }
 
 /** The scrolling content of a Health view: latest values, trends and recent readings. */
 export function HealthOverview(props: HealthOverviewProps) {
-  const { patientId, kinds, header, actions, emptyState } = props;
+  const { patientId, kinds, header, actions, trendActions, footer, emptyState } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, readings } = useReadings(patientId);
@@ -67,24 +70,19 @@ export function HealthOverview(props: HealthOverviewProps) {
       </Row>
       {actions}
       <TrendSection patientId={patientId} kinds={kinds} defaultKind={newestReading.kind} />
+      {trendActions}
       <View>
-        <Row isSpread canWrap>
-          <Text role="heading" variant="heading">
-            {t('readings.recent')}
-          </Text>
-          <Button
-            label={t('readings.seeAll')}
-            variant="link"
-            isCompact
-            onPress={() => navigation.navigate('ReadingHistory', { patientId })}
-          />
-        </Row>
+        <SectionHeading
+          title={t('readings.recent')}
+          onSeeAll={() => navigation.navigate('ReadingHistory', { patientId })}
+        />
         <ListGroup>
           {readings.slice(0, RECENT_READING_COUNT).map((reading) => (
             <ReadingRow key={reading.id} patientId={patientId} reading={reading} hasDate />
           ))}
         </ListGroup>
       </View>
+      {footer}
     </ScrollContent>
   );
 }

@@ -1,7 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReadableKinds } from '../../hooks/readings';
-import type { ReadingKind } from '../../services/schema.generated';
+import { useIsCurrentUser } from '../../hooks/session';
+import { useSharedPatient } from '../../hooks/sharing/patients';
+import { readingKindValues, type ReadingKind } from '../../services/schema.generated';
 import { EmptyState } from '../common/EmptyState';
 import { QueryContent } from '../common/QueryContent';
 import { ScrollContent } from '../common/ScrollContent';
@@ -15,10 +16,10 @@ interface ReadingAccessGateProps {
 /** Renders `children` only while the user may read the patient's readings. */
 export function ReadingAccessGate({ patientId, children }: ReadingAccessGateProps) {
   const { t } = useTranslation();
-  const query = useReadableKinds(patientId);
-  const kinds = query.data ?? [];
+  const query = useSharedPatient(patientId);
+  const kinds = useIsCurrentUser(patientId) ? readingKindValues : query.data?.kinds;
 
-  if (kinds.length > 0) {
+  if (kinds !== undefined) {
     // A change of scope remounts the content, which then refetches.
     return <Fragment key={kinds.join()}>{children(kinds)}</Fragment>;
   }

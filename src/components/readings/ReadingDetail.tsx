@@ -1,18 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { useReading } from '../../hooks/readings';
 import { useIsCurrentUser } from '../../hooks/session';
+import type { ReadingKind } from '../../services/schema.generated';
 import { EmptyState } from '../common/EmptyState';
 import { QueryPlaceholder } from '../common/QueryContent';
 import { ReadingActions, ReadingUploadStatus } from './ReadingActions';
 import { ReadingFacts, ReadingSummary } from './ReadingFacts';
 import { ReadingGuidance } from './ReadingGuidance';
 
-export function ReadingDetail({ patientId, readingId }: { patientId: string; readingId: string }) {
+interface ReadingDetailProps {
+  patientId: string;
+  readingId: string;
+  kinds: readonly ReadingKind[];
+}
+
+export function ReadingDetail({ patientId, readingId, kinds }: ReadingDetailProps) {
   const { t } = useTranslation();
   const isOwner = useIsCurrentUser(patientId);
   const { query, reading, isDeleted } = useReading(patientId, readingId);
+  const isOutOfScope = reading !== undefined && !kinds.includes(reading.kind);
 
-  if (isDeleted) {
+  if (isDeleted || isOutOfScope) {
     return (
       <EmptyState
         icon="trash-outline"

@@ -7,6 +7,7 @@ import { Card } from '../common/Card';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { VisitAverages } from '../sharing/VisitAverages';
 import { OutcomeButtons } from '../visits/OutcomeButtons';
 import { PhaseBadge } from '../visits/PhaseBadge';
 import { formatParticipantName, formatPatientFacts } from '../visits/visitFormat';
@@ -18,7 +19,7 @@ interface BookedSlotCardProps {
 }
 
 export function BookedSlotCard({ slot, appointment, now }: BookedSlotCardProps) {
-  const { id, status, patient } = appointment;
+  const { id, status, patient, sharing } = appointment;
   const navigation = useNavigation();
   const phase = getAppointmentPhase({ ...slot, status }, now);
   const isInProgress = phase === 'in_progress';
@@ -34,13 +35,14 @@ export function BookedSlotCard({ slot, appointment, now }: BookedSlotCardProps) 
             <Text variant="item">{formatParticipantName(patient)}</Text>
             {patient && (
               <Text variant="caption" color="secondaryText">
-                {formatPatientFacts(patient)}
+                {formatPatientFacts(patient, sharing?.conditions)}
               </Text>
             )}
           </View>
           <PhaseBadge phase={phase} />
         </Row>
       </Touchable>
+      {patient && sharing && <VisitAverages patientId={patient.id} averages={sharing.averages} />}
       {isInProgress && <OutcomeButtons appointment={appointment} />}
     </Card>
   );

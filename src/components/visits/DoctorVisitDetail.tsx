@@ -1,5 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { hasStarted } from '../../utils/appointmentState';
 import { Card } from '../common/Card';
+import { IconText } from '../common/IconText';
+import { VisitAverages } from '../sharing/VisitAverages';
 import { DoctorCancelButton } from './DoctorCancelButton';
 import { OutcomeButtons } from './OutcomeButtons';
 import { ParticipantRow } from './ParticipantRow';
@@ -8,7 +11,8 @@ import type { VisitProps } from './visitProps';
 import { VisitTimeCard } from './VisitTimeCard';
 
 export function DoctorVisitDetail({ appointment, now }: VisitProps) {
-  const { patient, status } = appointment;
+  const { patient, sharing, status } = appointment;
+  const { t } = useTranslation();
   const isBooked = status === 'booked';
 
   return (
@@ -19,8 +23,12 @@ export function DoctorVisitDetail({ appointment, now }: VisitProps) {
       <Card>
         <ParticipantRow
           participant={patient}
-          details={patient ? formatPatientFacts(patient) : undefined}
+          details={patient ? formatPatientFacts(patient, sharing?.conditions) : undefined}
         />
+        {patient && sharing && <VisitAverages patientId={patient.id} averages={sharing.averages} />}
+        {patient && !sharing && (
+          <IconText icon="lock-closed-outline">{t('sharing.visit.notShared')}</IconText>
+        )}
       </Card>
       {isBooked && <DoctorCancelButton appointment={appointment} />}
     </>

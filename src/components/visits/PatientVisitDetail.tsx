@@ -7,6 +7,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ClinicCard } from '../doctors/ClinicCard';
 import { OwnRatingCard } from '../reviews/OwnRatingCard';
+import { VisitSharingCard } from '../sharing/VisitSharingCard';
 import { ParticipantRow } from './ParticipantRow';
 import { PatientActions } from './PatientActions';
 import type { VisitProps } from './visitProps';
@@ -48,6 +49,7 @@ export function PatientVisitDetail({ appointment, now }: VisitProps) {
         <PatientActions appointment={appointment} now={now} />
       </VisitTimeCard>
       <DoctorLinkCard doctor={doctor} />
+      {doctor && <VisitSharingCard appointment={appointment} doctorName={doctor.name} />}
       {rating && <OwnRatingCard rating={rating} now={now} />}
       {doctor && <ClinicCard doctor={doctor} />}
     </>

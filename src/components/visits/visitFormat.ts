@@ -9,14 +9,16 @@ export function formatParticipantName(participant: { name: string } | null): str
   return participant?.name ?? t('visits.formerUser');
 }
 
-/** Returns text such as "Born 1958 · Female". */
-export function formatPatientFacts({ birth_year, sex }: PatientSummary): string {
-  return [
+/** Returns text such as "Born 1958 · Female", with `conditions` on a second line. */
+export function formatPatientFacts(
+  { birth_year, sex }: PatientSummary,
+  conditions?: string[] | null,
+): string {
+  const facts = [
     birth_year && t('visits.birthYear', { year: birth_year }),
     sex && t(`profile.sexes.${sex}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  return [facts.filter(Boolean).join(' · '), conditions?.join(', ')].filter(Boolean).join('\n');
 }
 
 /** Names the clinic's time zone when the phone's differs. */

@@ -1,9 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import type { NotificationPage } from '../../services/schema.generated';
 import { readingKeys } from '../../store/readingCache';
 import { useInvalidateAppointments } from '../appointments';
+import { sharingKeys } from '../sharing/cache';
+import { useChangeEffect } from '../useChangeEffect';
 import { latestNotificationsOptions, notificationKeys } from './inbox';
 
 const POLL_INTERVAL_MS = 15_000;
@@ -18,26 +19,24 @@ export function useNotificationPolling(): void {
     refetchInterval: POLL_INTERVAL_MS,
     refetchOnWindowFocus: 'always',
   });
-  const previousPage = useRef(latestPage);
 
-  const invalidateChanges = useEffectEvent((previous: NotificationPage, next: NotificationPage) => {
+  useChangeEffect(latestPage, (previous, next) => {
     const knownIds = new Set(previous.items.map(({ id }) => id));
     const newItems = next.items.filter(({ id }) => !knownIds.has(id));
     void queryClient.invalidateQueries({ queryKey: notificationKeys.inbox });
     if (newItems.some((item) => 'appointment' in item)) {
       void invalidateAppointments();
     }
+    if (newItems.some((item) => 'grant' in item)) {
+      void queryClient.invalidateQueries({ queryKey: sharingKeys.outgoing });
+    }
+    if (newItems.some((item) => 'patient' in item)) {
+      void queryClient.invalidateQueries({ queryKey: sharingKeys.patients });
+    }
     for (const { patient } of newItems.filter((item) => 'patient' in item)) {
       void queryClient.invalidateQueries({ queryKey: readingKeys.forPatient(patient.id) });
     }
   });
-
-  useEffect(() => {
-    if (previousPage.current && latestPage) {
-      invalidateChanges(previousPage.current, latestPage);
-    }
-    previousPage.current = latestPage;
-  }, [latestPage]);
 
   useEffect(
     () => notifications.subscribeToDeliveries(() => void refetch()),

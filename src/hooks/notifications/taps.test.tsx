@@ -23,7 +23,7 @@ it.each([
   ['appointment_cancelled', { appointment_id: 'appointment-1' }, VISIT_ROUTE],
   ['reading_alert', READING_IDS, READING_ROUTE],
   ['reading_summary', READING_IDS, { name: 'ReadingHistory', params: { patientId: 'patient-2' } }],
-  ['invite_accepted', {}, { name: 'Account' }],
+  ['invite_accepted', {}, { name: 'Sharing' }],
   ['unknown', {}, { name: 'Notifications' }],
 ])('opens the screen of a tapped %s push', async (type, ids, expectedRoute) => {
   const { emitEvent } = await renderWithAppointment();

@@ -9,6 +9,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   retry: 'Try again',
+  seeAll: 'See all',
   showMore: 'Show more',
   openSettings: 'Open settings',
   optional: '(optional)',

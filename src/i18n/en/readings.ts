@@ -41,8 +41,8 @@ export const readings = {
     message: 'Your glucose and blood pressure history stays here until you delete it.',
   },
   latest: { none: 'None yet', unavailable: 'Not loaded', add: 'Add one' },
+  reportHint: 'A summary to take to your doctor',
   recent: 'Recent readings',
-  seeAll: 'See all',
   history: {
     title: 'History',
     all: 'All',

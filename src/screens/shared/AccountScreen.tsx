@@ -36,19 +36,58 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
             />
           )}
         </ListGroup>
+        <ListGroup title={t('sharing.title')}>
+          {isPatient && (
+            <ListRow
+              icon="people-outline"
+              title={t('sharing.title')}
+              onPress={() => navigation.navigate('Sharing')}
+            />
+          )}
+          {isPatient && (
+            <ListRow
+              icon="eye-outline"
+              title={t('sharing.patients.title')}
+              onPress={() => navigation.navigate('SharedWithMe')}
+            />
+          )}
+          <ListRow
+            icon="key-outline"
+            title={t('sharing.accept.title')}
+            onPress={() => navigation.navigate('AcceptInvite')}
+          />
+        </ListGroup>
         <ListGroup title={t('account.preferences')}>
           <UnitsRow />
+          {isPatient && (
+            <ListRow
+              icon="bluetooth-outline"
+              title={t('devices.title')}
+              onPress={() => navigation.navigate('Devices')}
+            />
+          )}
           <ListRow
             icon="notifications-outline"
             title={t('account.notifications')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
         </ListGroup>
-        {isPatient && (
-          <ListGroup title={t('account.data')}>
-            <ExportRow />
-          </ListGroup>
-        )}
+        <ListGroup title={t('account.data')}>
+          {isPatient && (
+            <ListRow
+              icon="push-outline"
+              title={t('imports.open')}
+              onPress={() => navigation.navigate('Import')}
+            />
+          )}
+          {isPatient && <ExportRow />}
+          <ListRow
+            icon="trash-outline"
+            title={t('account.deletion.title')}
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
         <SignOutButton />
       </ScrollContent>
     </Screen>

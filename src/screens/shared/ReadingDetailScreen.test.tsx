@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openScreen, pressButton, setOnline } from '../../../test/actions';
+import { advanceTime, fillField, openScreen, pressButton, setOnline } from '../../../test/actions';
 import { buildPatient } from '../../../test/factories/accounts';
 import { buildReading } from '../../../test/factories/readings';
+import { buildSharedPatient } from '../../../test/factories/sharing';
 import { renderApp } from '../../../test/renderApp';
 
 async function renderDetail(overrides, { patientId, ...options } = {}) {
   const readings = [buildReading(overrides)];
-  const { api } = await renderApp({ readings, ...options });
+  const sharedPatients = [buildSharedPatient()];
+  const { api } = await renderApp({ readings, sharedPatients, ...options });
   await openScreen('ReadingDetail', { readingId: readings[0].id, patientId });
-  return { api, readings };
+  return { api, readings, sharedPatients };
 }
 
 it('shows the device and note of a device reading, which can only be deleted', async () => {
@@ -69,9 +71,18 @@ describe('of another patient', () => {
     expect(screen.getByText(/give nothing by mouth/)).toBeVisible();
   });
 
+  it('is hidden when its kind leaves the scope', async () => {
+    const { sharedPatients } = await renderDetail({}, { patientId });
+
+    sharedPatients[0] = buildSharedPatient({ scope: 'bp' });
+    await advanceTime(6000);
+
+    expect(screen.getByText('This reading is no longer available')).toBeVisible();
+  });
+
   it('shows "Access removed" after a 403', async () => {
     const { api } = await renderApp();
-    api.setError('GET /patients/:id/latest-readings', 403, 'forbidden');
+    api.setError('GET /shared-patients/:id', 403, 'forbidden');
 
     await openScreen('ReadingDetail', { readingId: 'reading-1', patientId });
 

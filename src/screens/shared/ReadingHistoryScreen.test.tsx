@@ -7,6 +7,7 @@ import {
   setOnline,
 } from '../../../test/actions';
 import { buildBloodPressure, buildReading, buildSeries } from '../../../test/factories/readings';
+import { buildSharedPatient } from '../../../test/factories/sharing';
 import { listRowLabels } from '../../../test/readingActions';
 import { renderApp } from '../../../test/renderApp';
 import { listStoredTexts } from '../../../test/storage';
@@ -14,14 +15,14 @@ import { listStoredTexts } from '../../../test/storage';
 const OTHER_PATIENT = { patientId: 'patient-2' };
 
 async function renderHistory(options, params?) {
-  const app = await renderApp(options);
+  const app = await renderApp({ sharedPatients: [buildSharedPatient()], ...options });
   await openScreen('ReadingHistory', params);
   return app;
 }
 
 function revokeAccess(api) {
   api.setError('GET /patients/:id/readings', 403, 'forbidden');
-  api.setError('GET /patients/:id/latest-readings', 403, 'forbidden');
+  api.setError('GET /shared-patients/:id', 403, 'forbidden');
 }
 
 it('groups and shows a reading in its own local time', async () => {
@@ -64,11 +65,19 @@ it('deletes with the swipe action, offline too', async () => {
 
 describe('of another patient', () => {
   it('has neither a delete action nor a filter for one readable kind', async () => {
-    await renderHistory({ readings: [buildReading()], readableKinds: ['glucose'] }, OTHER_PATIENT);
+    const sharedPatients = [buildSharedPatient({ scope: 'glucose' })];
+
+    await renderHistory({ readings: [buildReading()], sharedPatients }, OTHER_PATIENT);
 
     expect(listRowLabels()).toHaveLength(1);
     expect(screen.queryByRole('button', { name: /Delete/ })).toBeNull();
     expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  it('names the patient', async () => {
+    await renderHistory({}, OTHER_PATIENT);
+
+    expect(screen.getByText('George Tanaka')).toBeVisible();
   });
 
   it('is not stored on the phone', async () => {
@@ -81,11 +90,11 @@ describe('of another patient', () => {
 
   it('removes the readings of a kind that leaves the scope', async () => {
     const readings = [buildReading(), buildBloodPressure()];
-    const readableKinds = ['glucose', 'bp'];
-    await renderHistory({ readings, readableKinds }, OTHER_PATIENT);
+    const sharedPatients = [buildSharedPatient()];
+    await renderHistory({ readings, sharedPatients }, OTHER_PATIENT);
 
     readings.pop();
-    readableKinds.pop();
+    sharedPatients[0] = buildSharedPatient({ scope: 'glucose' });
     await advanceTime(8000);
 
     expect(listRowLabels()).toEqual(['Glucose, 110 mg/dL, Normal, 8:00 AM']);

@@ -4,15 +4,17 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { HistoryList } from '../../components/readings/HistoryList';
 import { ReadingAccessGate } from '../../components/readings/ReadingAccessGate';
 import { useCurrentUser } from '../../hooks/session';
+import { useSharedPatient } from '../../hooks/sharing/patients';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ReadingHistoryScreen({ route }: ScreenProps<'ReadingHistory'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { kind, patientId = user.id } = route.params ?? {};
+  const patientName = useSharedPatient(patientId).data?.name;
 
   return (
-    <Screen header={<StackHeader title={t('readings.history.title')} />}>
+    <Screen header={<StackHeader title={t('readings.history.title')} subtitle={patientName} />}>
       <ReadingAccessGate patientId={patientId}>
         {(kinds) => <HistoryList patientId={patientId} kinds={kinds} initialKind={kind} />}
       </ReadingAccessGate>

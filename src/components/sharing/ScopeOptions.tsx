@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { scopeValues, type Scope } from '../../services/schema.generated';
+import { RadioCards } from '../forms/RadioCards';
+import { KIND_ICONS } from '../readings/readingAppearance';
+
+const SCOPE_ICONS = { ...KIND_ICONS, both: 'pulse' } as const;
+
+export function ScopeOptions(props: { value: Scope; onChange: (scope: Scope) => void }) {
+  const { t } = useTranslation();
+  const options = scopeValues.map((value) => ({
+    value,
+    icon: SCOPE_ICONS[value],
+    label: t(`sharing.scopes.${value}.title`),
+    description: t(`sharing.scopes.${value}.description`),
+  }));
+  return <RadioCards options={options} {...props} />;
+}
