@@ -46,7 +46,6 @@ export function NearbyMeterCard(props: NearbyMeterCardProps) {
         </Row>
         {!isPairing && (
           <View style={styles.action}>
-            {' '}
             <Button
               label={t(canSync ? 'devices.pairing.pair' : 'devices.unsupported.options')}
               accessibilityLabel={t(`devices.${canSync ? 'pairing' : 'unsupported'}.label`, {
