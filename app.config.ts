@@ -1,7 +1,37 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#0369A1';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
+const BLUETOOTH_PERMISSIONS = [
+  { 'android:name': 'android.permission.BLUETOOTH', 'android:maxSdkVersion': '30' },
+  { 'android:name': 'android.permission.BLUETOOTH_ADMIN', 'android:maxSdkVersion': '30' },
+  { 'android:name': 'android.permission.BLUETOOTH_CONNECT' },
+  {
+    'android:name': 'android.permission.BLUETOOTH_SCAN',
+    'android:usesPermissionFlags': 'neverForLocation',
+  },
+];
+
+/**
+ * Replaces the plugin of react-native-ble-plx, which repeats expo-location's permissions with a
+ * different maxSdkVersion. Google Play rejects such a bundle:
+ * https://github.com/dotintent/react-native-ble-plx/issues/1338
+ */
+function withBluetoothPermissions(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    const otherPermissions = (manifest['uses-permission'] ?? []).filter(
+      (element) => !element.$['android:name'].startsWith('android.permission.BLUETOOTH'),
+    );
+    manifest['uses-permission'] = [
+      ...otherPermissions,
+      ...BLUETOOTH_PERMISSIONS.map((attributes) => ({ $: attributes })),
+    ];
+    return manifestConfig;
+  });
+}
 
 const config: ExpoConfig = {
   name: 'Wellnear',
@@ -15,6 +45,10 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.wellnear',
     userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSBluetoothAlwaysUsageDescription:
+        'Wellnear uses Bluetooth to get readings from your glucose and blood pressure meters.',
+    },
   },
   android: {
     package: 'app.wellnear',
@@ -23,9 +57,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // Keeps cached readings out of cloud backups.
+    // Keeps cached readings out of cloud backups. Device-to-device transfer ignores this setting,
+    // but expo-secure-store's extraction rules limit it to shared preferences.
     allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -57,16 +93,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
-    [
-      'react-native-ble-plx',
-      {
-        neverForLocation: true,
-        bluetoothAlwaysPermission:
-          'Wellnear uses Bluetooth to get readings from your glucose and blood pressure meters.',
-      },
-    ],
     ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
 };
 
-export default config;
+export default withBluetoothPermissions(config);

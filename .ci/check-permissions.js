@@ -30,8 +30,13 @@ const permissions = manifest
   .match(/<uses-permission[^>]+>/g)
   .filter((element) => !element.includes('tools:node="remove"'))
   .map((element) => element.match(/android:name="[\w.]+\.(\w+)"/)[1]);
-assert.deepEqual(new Set(permissions), new Set(ANDROID_PERMISSIONS));
+// Compared as arrays, so that a permission that is declared twice fails the check.
+assert.deepEqual(permissions.sort(), ANDROID_PERMISSIONS);
+assert.match(manifest, /\.BLUETOOTH" android:maxSdkVersion="30"/);
+assert.match(manifest, /\.BLUETOOTH_ADMIN" android:maxSdkVersion="30"/);
+assert.match(manifest, /\.BLUETOOTH_SCAN" android:usesPermissionFlags="neverForLocation"/);
 assert.match(manifest, /android:allowBackup="false"/);
+assert.match(manifest, /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
 
 const usageDescriptions =
   readProjectFile('ios/Wellnear/Info.plist').match(/NS\w+UsageDescription/g);
