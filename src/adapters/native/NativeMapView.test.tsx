@@ -21,6 +21,18 @@ it('mounts the map without a Google Maps key on iOS only', () => {
   expect(screen.queryByLabelText('Clinic') !== null).toBe(Platform.OS === 'ios');
 });
 
+it.each([
+  ['it becomes highlighted', [{ ...MARKER, isHighlighted: true }]],
+  ['another is inserted before it', [{ ...MARKER, id: 'b' }, MARKER]],
+])('reuses the first native marker when %s', (_change, markers) => {
+  renderMap({});
+  const firstMarker = screen.getByLabelText('Clinic');
+
+  screen.rerender(<NativeMapView region={getBoundingRegion(markers)} markers={markers} />);
+
+  expect(screen.getAllByLabelText('Clinic').indexOf(firstMarker)).toBe(0);
+});
+
 it('reports the id of a pressed marker', () => {
   const onMarkerPress = jest.fn();
   renderMap({ onMarkerPress });

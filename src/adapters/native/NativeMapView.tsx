@@ -34,10 +34,11 @@ export function NativeMapView({ region, markers, onMarkerPress, onMapPress }: Ma
           onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
         }
       >
-        {markers.map((marker) => (
+        {markers.map((marker, index) => (
           <Marker
-            // Android applies pinColor only when a marker mounts.
-            key={`${marker.id}-${marker.isHighlighted}`}
+            // On Android, inserting a marker overwrites the native list entry at that index, and a
+            // later removal hits the wrong marker. With index keys, only the list's end changes.
+            key={index}
             accessibilityLabel={marker.label}
             coordinate={{ latitude: marker.lat, longitude: marker.lng }}
             pinColor={marker.isHighlighted ? colors.danger : colors.primary}
