@@ -18,6 +18,8 @@ export function AndroidDateTimePicker(props: DateTimePickerProps) {
       maximumDate,
       onValueChange: (_event, date) => onPick(date),
       onDismiss: onCancel,
+      // Otherwise the picker would stay mounted without a dialog, and could not be reopened.
+      onError: onCancel,
     });
   }
 

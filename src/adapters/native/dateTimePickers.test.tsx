@@ -50,6 +50,14 @@ describe('AndroidDateTimePicker', () => {
 
     expect(onCancel).toHaveBeenCalledTimes(1);
   });
+
+  it('cancels when a dialog fails to open', () => {
+    const { onCancel } = renderPicker(AndroidDateTimePicker);
+
+    getOpenDialog().onError(new Error('No activity'));
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('IosDateTimePicker', () => {
