@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../src/navigation/navigationRef';
 
@@ -46,4 +46,12 @@ export async function setOnline(api, isOnline) {
   await advanceTime();
 }
 
-beforeEach(() => onlineManager.setOnline(true));
+export async function setForeground(isForeground) {
+  act(() => focusManager.setFocused(isForeground));
+  await advanceTime();
+}
+
+beforeEach(() => {
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+});

@@ -1,4 +1,5 @@
 import { createFakeBluetoothTransport } from '../dev/bluetooth/fakeTransport';
+import { createForaGlucoseRecord, createForaMeter } from '../dev/bluetooth/foraMeter';
 import { pairMeter } from '../src/bluetooth/pairMeter';
 import { scanForMeters } from '../src/bluetooth/scanForMeters';
 import { syncMeter } from '../src/bluetooth/syncMeter';
@@ -27,4 +28,12 @@ export async function pairSimulatedMeter(simulatedMeter, knownReadingIds = new S
   }
 
   return { transport, device, knownReadingIds, runSync };
+}
+
+/** `valuesByTime` maps the meter's local times to values in mg/dL, oldest first. */
+export function createGlucometer(valuesByTime, options = {}) {
+  const records = Object.entries(valuesByTime).map(([time, mgdl]) =>
+    createForaGlucoseRecord(new Date(time), mgdl),
+  );
+  return createForaMeter({ name: 'FORA GD40', records, ...options });
 }

@@ -1,8 +1,6 @@
-import { Picker } from '@react-native-picker/picker';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { advanceTime, chooseOption, fillField, openTab, pressButton } from './actions';
-import { launchApp, renderApp } from './renderApp';
+import { screen } from '@testing-library/react-native';
+import { chooseOption, fillField, openTab, pressButton } from './actions';
+import { renderApp, restartApp } from './renderApp';
 
 export async function renderHealth(options = {}) {
   const app = await renderApp(options);
@@ -11,8 +9,7 @@ export async function renderHealth(options = {}) {
 }
 
 export async function restartOnHealth(adapters) {
-  screen.unmount();
-  await launchApp(adapters);
+  await restartApp(adapters);
   await openTab('Health');
 }
 
@@ -30,12 +27,10 @@ export async function addBloodPressure(systolic, diastolic) {
   await pressButton('Save reading');
 }
 
-export async function selectPickerValue(label, value) {
-  if (Platform.OS === 'ios') {
-    await pressButton(label);
-  }
-  fireEvent(screen.UNSAFE_getAllByType(Picker).at(-1), 'valueChange', value);
-  await (Platform.OS === 'ios' ? pressButton('Done') : advanceTime());
+export async function deleteReading(rowName) {
+  await pressButton(rowName);
+  await pressButton('Delete reading');
+  await pressButton('Delete');
 }
 
 /** Returns the accessible name of each reading row on the screen. */

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../App';
 import { TOKEN_KEY, USER_KEY } from '../src/store/sessionThunks';
@@ -16,11 +16,16 @@ beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME });
 });
 
-/** Starts the app with whatever the phone has stored. Call it after `screen.unmount()` to restart. */
+/** Starts the app with whatever the phone has stored. */
 export async function launchApp(adapters, initialUrl = null) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl);
   render(<App adapters={adapters} apiUrl="https://api.example.com" />);
   await advanceTime();
+}
+
+export function restartApp(adapters) {
+  screen.unmount();
+  return launchApp(adapters);
 }
 
 /**

@@ -11,7 +11,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo/fetch', () => require('./fakeApi/fakeFetch'));
+jest.mock('expo/fetch', () => ({ fetch: require('./fakeApi/fakeFetch').fetchFromFakeApi }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', currencyCode: 'USD' }],

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openTab, pressButton, setOnline } from '../../test/actions';
-import { launchApp, renderApp } from '../../test/renderApp';
-
-async function signOut() {
-  await openTab('Account');
-  await pressButton('Sign out');
-  await pressButton('Sign out');
-}
+import { fillField, setOnline } from '../../test/actions';
+import { launchApp, renderApp, restartApp } from '../../test/renderApp';
+import { signOut } from '../../test/sessionActions';
 
 it('sends the stored token as a bearer token', async () => {
   const { api } = await renderApp();
@@ -17,9 +12,8 @@ it('sends the stored token as a bearer token', async () => {
 it('opens signed in while offline', async () => {
   const { api, adapters } = await renderApp();
   await setOnline(api, false);
-  screen.unmount();
 
-  await launchApp(adapters);
+  await restartApp(adapters);
 
   expect(screen.getByText('Find a doctor')).toBeVisible();
 });
@@ -36,9 +30,8 @@ it('signs out after a 401', async () => {
 it('stays signed out after a restart', async () => {
   const { adapters } = await renderApp();
   await signOut();
-  screen.unmount();
 
-  await launchApp(adapters);
+  await restartApp(adapters);
 
   expect(screen.getByText('Sign in or create an account')).toBeVisible();
 });

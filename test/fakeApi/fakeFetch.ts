@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { apiClient } from '../../src/services/apiClient';
 
 /** Replaces `expo/fetch`. The handler of a download returns `headers` and an iterable of `chunks`. */
-export async function fetch(url, { headers, signal }) {
+export async function fetchFromFakeApi(url, { headers, signal }) {
   const { pathname, searchParams } = new URL(url);
   const params = Object.fromEntries(searchParams);
   const abortPromise = new Promise((_, reject) =>

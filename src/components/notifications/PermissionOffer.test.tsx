@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, openScreen, pressButton } from '../../../test/actions';
+import { advanceTime, pressButton } from '../../../test/actions';
+import { bookSlot } from '../../../test/bookingActions';
 import { buildAppointment, buildSearchResult, buildSlot } from '../../../test/factories/scheduling';
-import { renderWithNotifications } from '../../../test/notifications';
-import { launchApp } from '../../../test/renderApp';
+import { renderWithNotifications } from '../../../test/notificationActions';
+import { restartApp } from '../../../test/renderApp';
 
 const OFFER_TITLE = 'Don’t miss a visit';
 
@@ -12,8 +13,7 @@ function renderUndetermined(options = {}) {
 
 async function renderAndBookSlot() {
   await renderUndetermined({ doctors: [buildSearchResult()], slots: [buildSlot()] });
-  await openScreen('DoctorProfile', { doctorId: 'doctor-1' });
-  await pressButton(/^9:00.AM$/);
+  await bookSlot();
 }
 
 it('does not ask a user without an appointment', async () => {
@@ -60,8 +60,7 @@ it('does not ask again after a dismissal', async () => {
   const { adapters } = await renderUndetermined({ appointments: [buildAppointment()] });
   await pressButton('Dismiss');
 
-  screen.unmount();
-  await launchApp(adapters);
+  await restartApp(adapters);
 
   expect(screen.queryByText(OFFER_TITLE)).toBeNull();
 });

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, openScreen, openTab, pressButton, setOnline } from '../../../test/actions';
+import { advanceTime, pressButton, setForeground, setOnline } from '../../../test/actions';
+import { bookSlot } from '../../../test/bookingActions';
 import { buildDoctorUser, buildPatient } from '../../../test/factories/accounts';
 import { buildCancellation } from '../../../test/factories/notifications';
 import { buildAppointment, buildSearchResult, buildSlot } from '../../../test/factories/scheduling';
 import { createPage } from '../../../test/fakeApi/FakeApi';
-import { renderWithNotifications, setForeground } from '../../../test/notifications';
+import { renderWithNotifications } from '../../../test/notificationActions';
 import { launchApp } from '../../../test/renderApp';
+import { signOut } from '../../../test/sessionActions';
 
 function renderWithAppointment(options = {}) {
   return renderWithNotifications({
@@ -21,8 +23,7 @@ async function renderAndBookSlot() {
     doctors: [buildSearchResult()],
     slots: [buildSlot()],
   });
-  await openScreen('DoctorProfile', { doctorId: 'doctor-1' });
-  await pressButton(/^9:00.AM$/);
+  await bookSlot();
   return app;
 }
 
@@ -90,10 +91,8 @@ describe('removal', () => {
 
   it('follows sign-out', async () => {
     const { center } = await renderWithAppointment();
-    await openTab('Account');
 
-    await pressButton('Sign out');
-    await pressButton('Sign out');
+    await signOut();
 
     expect(center.clearNotifications).toHaveBeenCalledTimes(1);
     expect(center.reminders).toEqual([]);

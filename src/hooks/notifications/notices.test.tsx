@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, openTab, pressButton } from '../../../test/actions';
+import { advanceTime, openTab, pressButton, setForeground } from '../../../test/actions';
 import {
   buildAlert,
   buildAppointmentNotification,
   buildCancellation,
 } from '../../../test/factories/notifications';
-import { renderWithNotifications, setForeground } from '../../../test/notifications';
-import { launchApp } from '../../../test/renderApp';
+import { renderWithNotifications } from '../../../test/notificationActions';
+import { launchApp, restartApp } from '../../../test/renderApp';
 
 it('shows a polled notification as a notice, without permission', async () => {
   const { deliverByPoll } = await renderWithNotifications({ phone: { permission: 'denied' } });
@@ -70,8 +70,7 @@ it('does not repeat a dismissed notice after a restart', async () => {
   const { adapters } = await renderWithNotifications({ notifications: [buildAlert()] });
   await pressButton('Dismiss');
 
-  screen.unmount();
-  await launchApp(adapters);
+  await restartApp(adapters);
 
   expect(screen.queryByText('Low glucose alert')).toBeNull();
 });

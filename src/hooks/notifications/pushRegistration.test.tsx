@@ -1,7 +1,7 @@
 import { advanceTime, setOnline } from '../../../test/actions';
 import { buildPatient } from '../../../test/factories/accounts';
 import { buildAppointment } from '../../../test/factories/scheduling';
-import { renderWithNotifications } from '../../../test/notifications';
+import { renderWithNotifications } from '../../../test/notificationActions';
 
 const FIRST_TOKEN = { platform: 'ios', token: 'token-1' };
 const SECOND_TOKEN = { platform: 'ios', token: 'token-2' };

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, pressButton } from '../../../test/actions';
 import { buildAlert, buildAppointmentNotification } from '../../../test/factories/notifications';
 import { buildAppointment } from '../../../test/factories/scheduling';
-import { renderWithNotifications } from '../../../test/notifications';
+import { renderWithNotifications } from '../../../test/notificationActions';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const VISIT_ROUTE = { name: 'VisitDetail', params: { appointmentId: 'appointment-1' } };

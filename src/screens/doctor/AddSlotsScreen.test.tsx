@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { chooseOption, openScreen, pressButton, pressElement } from '../../../test/actions';
-import { pickDateTime } from '../../../test/dateTimePicker';
 import { buildDoctorUser } from '../../../test/factories/accounts';
 import { FakeApiError } from '../../../test/fakeApi/FakeApi';
+import { pickDateTime } from '../../../test/pickerActions';
 import { renderApp } from '../../../test/renderApp';
 
 /** Opens the form with the hours 9:00 to `endTime`. A `date` selects one-off slots. */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../test/actions';
-import { pickDateTime } from '../../../test/dateTimePicker';
 import { buildDoctorUser } from '../../../test/factories/accounts';
+import { pickDateTime } from '../../../test/pickerActions';
 import { renderApp } from '../../../test/renderApp';
 
 const RULE = {

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, chooseOption, pressButton } from '../../../test/actions';
-import { pickDateTime } from '../../../test/dateTimePicker';
 import { buildDoctorUser } from '../../../test/factories/accounts';
 import {
   buildAppointment,
   buildPastAppointment,
   buildSlot,
 } from '../../../test/factories/scheduling';
+import { pickDateTime } from '../../../test/pickerActions';
 import { renderApp } from '../../../test/renderApp';
 
 const SLOT_TODAY = buildSlot({ starts_at: '2027-02-01T11:00-05:00' });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { advanceTime, pressButton, pressElement, setOnline } from '../../../test/actions';
-import { createGlucometer, renderDevices } from '../../../test/deviceActions';
+import { createGlucometer } from '../../../test/bluetooth';
+import { renderDevices } from '../../../test/deviceActions';
 import { restartOnHealth } from '../../../test/readingActions';
 import { BluetoothError } from '../../adapters/bluetooth';
 import { navigationRef } from '../../navigation/navigationRef';

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, setOnline } from '../../../test/actions';
+import { screen } from '@testing-library/react-native';
+import { advanceTime, pressButton, setForeground, setOnline } from '../../../test/actions';
 import { buildPatient } from '../../../test/factories/accounts';
 import {
   buildBloodPressure,
@@ -12,6 +11,7 @@ import {
 import { REJECTED_NOTE } from '../../../test/fakeApi/readingHandlers';
 import {
   addGlucose,
+  deleteReading,
   listRowLabels,
   renderHealth,
   restartOnHealth,
@@ -28,12 +28,6 @@ function storeQueuedReadings(readings) {
     USER_ID,
     readings.map((reading) => ({ type: 'createReading', reading })),
   );
-}
-
-async function deleteReading(rowName) {
-  await pressButton(rowName);
-  await pressButton('Delete reading');
-  await pressButton('Delete');
 }
 
 describe('latest values', () => {
@@ -114,12 +108,10 @@ describe('upload', () => {
     const { api } = await renderHealth({ readings });
     api.failure = 'offline';
     await addGlucose('104');
-    act(() => focusManager.setFocused(false));
-    await advanceTime();
+    await setForeground(false);
     api.failure = undefined;
 
-    act(() => focusManager.setFocused(true));
-    await advanceTime();
+    await setForeground(true);
 
     expect(readings).toHaveLength(1);
   });

@@ -7,14 +7,13 @@ import {
   pressButton,
   setOnline,
 } from '../../../test/actions';
-import { pickDateTime } from '../../../test/dateTimePicker';
 import { buildPatient } from '../../../test/factories/accounts';
+import { pickDateTime, selectPickerValue } from '../../../test/pickerActions';
 import {
   addBloodPressure,
   addGlucose,
   listRowLabels,
   renderHealth,
-  selectPickerValue,
 } from '../../../test/readingActions';
 import { renderApp } from '../../../test/renderApp';
 import { failNextStorageCall } from '../../../test/storage';

@@ -4,7 +4,7 @@ import { Share } from 'react-native';
 import { advanceTime, chooseOption, openTab, pressButton } from '../../../test/actions';
 import { buildNotification } from '../../../test/factories/notifications';
 import { buildGrant, buildInvite } from '../../../test/factories/sharing';
-import { renderWithNotifications } from '../../../test/notifications';
+import { renderWithNotifications } from '../../../test/notificationActions';
 import { extractInviteCode } from '../../utils/inviteCode';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

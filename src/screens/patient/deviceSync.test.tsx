@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { createDemoMeters } from '../../../dev/bluetooth/demoMeters';
 import { createForaMeter, createForaPressureRecord } from '../../../dev/bluetooth/foraMeter';
 import { advanceTime, pressButton, pressElement, setOnline } from '../../../test/actions';
-import { createGlucometer, renderDevices } from '../../../test/deviceActions';
-import { addGlucose, listRowLabels } from '../../../test/readingActions';
+import { createGlucometer } from '../../../test/bluetooth';
+import { renderDevices } from '../../../test/deviceActions';
+import { addGlucose, deleteReading, listRowLabels } from '../../../test/readingActions';
 import { setTimeZone } from '../../../test/timeZone';
 
 const HISTORY = { '2027-01-31T08:00': 104, '2027-01-31T13:00': 151, '2027-01-31T19:00': 104 };
@@ -15,10 +16,9 @@ async function syncGlucometer(valuesByTime, options?) {
   return app;
 }
 
-async function deleteNewestReading() {
-  await pressButton(/^Glucose, /);
-  await pressButton('Delete reading');
-  await pressButton('Delete');
+async function unpairGlucometer() {
+  await pressButton('Unpair FORA GD40');
+  await pressElement(screen.getByLabelText('Unpair'));
 }
 
 /** The second phone has no stored data, and sees `meter` under another `ble_id`. */
@@ -117,8 +117,7 @@ describe('duplicates', () => {
   it("adds none after the phone's zone changes and the meter is paired again", async () => {
     const { api, readings } = await syncGlucometer(HISTORY);
     await setOnline(api, false);
-    await pressButton('Unpair FORA GD40');
-    await pressElement(screen.getByLabelText('Unpair'));
+    await unpairGlucometer();
     setTimeZone('America/Chicago');
 
     await pressButton('Pair FORA GD40');
@@ -135,9 +134,8 @@ describe('duplicates', () => {
   it('does not restore a deleted reading on a full sync', async () => {
     await renderDevices();
     await pressButton('Pair FORA GD40');
-    await deleteNewestReading();
-    await pressButton('Unpair FORA GD40');
-    await pressElement(screen.getByLabelText('Unpair'));
+    await deleteReading(/^Glucose, /);
+    await unpairGlucometer();
 
     await pressButton('Pair FORA GD40');
 
@@ -149,7 +147,7 @@ describe('duplicates', () => {
   it('does not restore a deleted reading on a second phone', async () => {
     const { readings, devices } = await renderDevices();
     await pressButton('Pair FORA GD40');
-    await deleteNewestReading();
+    await deleteReading(/^Glucose, /);
 
     await switchToSecondPhone(createDemoMeters()[0], { readings, devices });
 

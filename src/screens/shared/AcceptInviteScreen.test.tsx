@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { fillField, openTab, pressButton } from '../../../test/actions';
 import { buildSharedPatient } from '../../../test/factories/sharing';
-import { renderWithNotifications } from '../../../test/notifications';
+import { renderWithNotifications } from '../../../test/notificationActions';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 

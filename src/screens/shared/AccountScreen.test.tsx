@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, openTab, pressButton, setOnline } from '../../../test/actions';
 import { buildReading } from '../../../test/factories/readings';
-import {
-  addGlucose,
-  listRowLabels,
-  renderHealth,
-  selectPickerValue,
-} from '../../../test/readingActions';
+import { selectPickerValue } from '../../../test/pickerActions';
+import { addGlucose, listRowLabels, renderHealth } from '../../../test/readingActions';
 import { renderApp } from '../../../test/renderApp';
 import { listStoredTexts } from '../../../test/storage';
 

@@ -7,7 +7,7 @@ import {
   setOnline,
 } from '../../../test/actions';
 import { buildSearchResult } from '../../../test/factories/scheduling';
-import { launchApp, renderApp } from '../../../test/renderApp';
+import { renderApp, restartApp } from '../../../test/renderApp';
 
 const POSITION = { lat: 42.3, lng: -71.1 };
 const WITH_LOCATION = {
@@ -75,9 +75,8 @@ describe('origin', () => {
     await pressButton('See doctors near you');
     await fillField('Type a town or city', 'Salem');
     await pressButton(/Salem/);
-    screen.unmount();
 
-    await launchApp(adapters);
+    await restartApp(adapters);
 
     expect(screen.getByText('Salem, Oregon')).toBeVisible();
     expect(getLastQuery(api)).toMatchObject({ lat: 44.9, lng: -123 });

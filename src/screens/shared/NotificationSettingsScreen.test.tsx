@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openScreen, pressButton, pressElement } from '../../../test/actions';
+import { openScreen, pressButton, pressElement, setForeground } from '../../../test/actions';
 import { buildDoctorUser } from '../../../test/factories/accounts';
-import { renderWithNotifications, setForeground } from '../../../test/notifications';
+import { renderWithNotifications } from '../../../test/notificationActions';
 
 async function renderSettings(options = {}) {
   const app = await renderWithNotifications(options);

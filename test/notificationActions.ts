@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { advanceTime } from './actions';
 import { createTestNotificationCenter } from './adapters/notifications';
@@ -27,10 +26,3 @@ export async function renderWithNotifications({ phone, notifications = [], ...op
     },
   };
 }
-
-export async function setForeground(isForeground) {
-  act(() => focusManager.setFocused(isForeground));
-  await advanceTime();
-}
-
-beforeEach(() => focusManager.setFocused(true));
