@@ -1,4 +1,6 @@
+// First, because form schemas translate their messages when they load.
 import './src/i18n';
+
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
@@ -8,7 +10,6 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import type { Adapters } from './src/adapters';
-import { ConfirmationProvider } from './src/components/common/ConfirmationProvider';
 import { StartupGate } from './src/components/common/StartupGate';
 import { ToastHost } from './src/components/common/ToastHost';
 import { navigationTheme, paperTheme } from './src/constants/libraryThemes';
@@ -37,9 +38,7 @@ export function App({ adapters, apiUrl }: AppProps) {
               <StartupGate>
                 <NavigationContainer ref={navigationRef} theme={navigationTheme}>
                   <PaperProvider theme={paperTheme}>
-                    <ConfirmationProvider>
-                      <RootNavigator />
-                    </ConfirmationProvider>
+                    <RootNavigator />
                   </PaperProvider>
                 </NavigationContainer>
                 <ToastHost />

@@ -1,3 +1,4 @@
+import { ConfirmationProvider } from '../components/common/ConfirmationProvider';
 import { useSignedOutCleanup } from '../hooks/notifications/localReminders';
 import { useOptionalUser } from '../hooks/session';
 import { useLoginLink } from '../hooks/useLoginLink';
@@ -15,5 +16,10 @@ export function RootNavigator() {
     return isVerifyingLink ? <LoginLinkScreen /> : <AuthNavigator />;
   }
   const hasProfile = user.role === 'patient' || user.doctor_profile !== null;
-  return hasProfile ? <MainNavigator /> : <SetupNavigator />;
+  // A dialog can show health data, so it unmounts when the session ends.
+  return (
+    <ConfirmationProvider>
+      {hasProfile ? <MainNavigator /> : <SetupNavigator />}
+    </ConfirmationProvider>
+  );
 }

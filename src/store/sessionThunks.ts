@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import { deleteUser } from '../services/account';
 import type { AppThunk } from '.';
+import { deleteUser } from '../services/account';
 import { getFailureCode } from '../services/ApiError';
 import { createSession, deleteSession } from '../services/auth';
 import type { Credentials, Session, User } from '../services/schema.generated';
@@ -44,6 +44,7 @@ export function restoreSession(): AppThunk {
 export function signIn(credentials: Credentials): AppThunk {
   return async (dispatch, _getState, { adapters }) => {
     const session = await createSession(credentials);
+    await dispatch(revokeEndedSession());
     await adapters.secureStorage.setItem(TOKEN_KEY, session.token);
     await writeStoredValue(USER_KEY, session.user);
     await dispatch(startSession(session));
@@ -134,7 +135,7 @@ export function signOut(): AppThunk {
   };
 }
 
-/** After an offline sign-out, the token stays stored and the next launch repeats the request. */
+/** After an offline sign-out, the next launch or sign-in repeats the request. */
 function revokeEndedSession(): AppThunk {
   return async (_dispatch, _getState, { adapters }) => {
     const token = await adapters.secureStorage.getItem(ENDED_TOKEN_KEY);

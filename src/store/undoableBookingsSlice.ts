@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Appointment } from '../services/schema.generated';
-import { sessionEnded } from './sessionSlice';
+import { sessionEnded, sessionStarted } from './sessionSlice';
 
 const initialState: Appointment[] = [];
 
@@ -16,7 +16,9 @@ export const undoableBookingsSlice = createSlice({
     undoClosed: (state, { payload }: PayloadAction<Appointment>) =>
       state.filter(({ id }) => id !== payload.id),
   },
-  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+  // Also at the start of a session, because a booking's response can arrive after sign-out.
+  extraReducers: (builder) =>
+    builder.addCase(sessionStarted, () => initialState).addCase(sessionEnded, () => initialState),
 });
 
 export const { undoOffered, undoClosed } = undoableBookingsSlice.actions;

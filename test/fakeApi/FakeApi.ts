@@ -12,12 +12,18 @@ export function createPage(items) {
   return { items, next_cursor: null };
 }
 
+export function delayResponse(delayMs, body?) {
+  return new Promise((resolve) => setTimeout(resolve, delayMs, body));
+}
+
 /** The server's HTTP interface in memory. It stores and returns data, and applies none of the rules. */
 export class FakeApi {
   /** `offline` and `timeout` fail every request; `conflict` answers every POST with 409. */
   failure?: 'conflict' | 'timeout' | 'offline';
+  /** Delays every response. */
+  latencyMs?: number;
+  readonly requests = [];
   private handlers = {};
-  private requests = [];
 
   /** Sets the handler of a route such as 'GET /doctors/:id'. It returns the response body. */
   setHandler(route, handler) {
@@ -41,6 +47,9 @@ export class FakeApi {
     this.requests.push(request);
     try {
       await this.applyFailure(config);
+      if (this.latencyMs !== undefined) {
+        await delayResponse(this.latencyMs);
+      }
       const body = await this.handlers[request.route](request);
       return { status: body === undefined ? 204 : 200, data: JSON.stringify(body), config };
     } catch (error) {
@@ -55,7 +64,7 @@ export class FakeApi {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
     if (this.failure === 'timeout') {
-      await new Promise((resolve) => setTimeout(resolve, config.timeout));
+      await delayResponse(config.timeout);
       throw new AxiosError('Timeout exceeded', AxiosError.ETIMEDOUT, config);
     }
     if (this.failure === 'conflict' && config.method === 'post') {

@@ -9,6 +9,7 @@ import {
 } from '../../../test/actions';
 import { buildReading } from '../../../test/factories/readings';
 import { buildSharedPatient } from '../../../test/factories/sharing';
+import { delayResponse } from '../../../test/fakeApi/FakeApi';
 import { addGlucose, renderHealth } from '../../../test/readingActions';
 
 const REPORT_ROUTE = 'GET /patients/:id/report';
@@ -57,7 +58,7 @@ it('uploads queued readings before it requests the report', async () => {
 it('discards the report when the sheet closes during the download', async () => {
   const { api, fileSharing } = await openReportSheet();
   const response = { chunks: ['%PDF'] };
-  api.setHandler(REPORT_ROUTE, () => new Promise((resolve) => setTimeout(resolve, 1000, response)));
+  api.setHandler(REPORT_ROUTE, () => delayResponse(1000, response));
   await pressButton('Create and share');
 
   await pressButton('Close');

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { advanceTime, openScreen, pressButton } from '../../../test/actions';
 import { buildImport, buildImportPreview } from '../../../test/factories/imports';
 import { buildReading } from '../../../test/factories/readings';
-import { FakeApiError } from '../../../test/fakeApi/FakeApi';
+import { delayResponse, FakeApiError } from '../../../test/fakeApi/FakeApi';
 import { addGlucose, listRowLabels, renderHealth } from '../../../test/readingActions';
 import { apiClient } from '../../services/apiClient';
 
@@ -195,7 +195,7 @@ describe('import', () => {
     const { api } = await renderImport();
     await pressButton('Choose CSV file');
     const result = buildImportPreview({ id: 'import-1' });
-    api.setHandler(UPLOAD_ROUTE, () => new Promise((resolve) => setTimeout(resolve, 2000, result)));
+    api.setHandler(UPLOAD_ROUTE, () => delayResponse(2000, result));
     await pressButton('Import 1,204 readings');
 
     await pressButton('Back');
