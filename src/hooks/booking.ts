@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { getFailureCode } from '../services/ApiError';
+import { getFailureCode, isTransientFailure } from '../services/ApiError';
 import { bookSlot, undoBooking } from '../services/appointments';
 import type { Appointment } from '../services/schema.generated';
 import { undoClosed, undoOffered } from '../store/undoableBookingsSlice';
@@ -21,11 +21,13 @@ export function showBookingError(error: unknown, retryBooking: () => void): void
     });
     return;
   }
-  const isRetryable = code === 'timeout' || code === 'offline' || code === 'internal_error';
+
   showToast({
     tone: 'danger',
     title: getErrorMessage(error),
-    action: isRetryable ? { label: t('common.retry'), onPress: retryBooking } : undefined,
+    action: isTransientFailure(error)
+      ? { label: t('common.retry'), onPress: retryBooking }
+      : undefined,
   });
 }
 

@@ -3,6 +3,13 @@ import type { ErrorBody, ErrorCode } from './schema.generated';
 /** The server's codes, plus two for a request that received no response. */
 export type FailureCode = ErrorCode | 'offline' | 'timeout';
 
+const TRANSIENT_CODES: FailureCode[] = [
+  'offline',
+  'timeout',
+  'internal_error',
+  'database_unavailable',
+];
+
 interface ApiErrorDetails {
   status?: number;
   fieldErrors?: ErrorBody['field_errors'];
@@ -29,4 +36,9 @@ export function createResponseError(status: number, body: Partial<ErrorBody>): A
 
 export function getFailureCode(error: unknown): FailureCode {
   return error instanceof ApiError ? error.code : 'internal_error';
+}
+
+/** Whether the same request may succeed when it is repeated. */
+export function isTransientFailure(error: unknown): boolean {
+  return TRANSIENT_CODES.includes(getFailureCode(error));
 }

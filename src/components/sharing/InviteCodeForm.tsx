@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useAcceptInvite } from '../../hooks/sharing/invites';
-import { getFailureCode, type FailureCode } from '../../services/ApiError';
+import { isTransientFailure } from '../../services/ApiError';
 import type { Grant } from '../../services/schema.generated';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { extractInviteCode } from '../../utils/inviteCode';
@@ -16,14 +16,6 @@ import { Text } from '../common/Text';
 import { CODE_LENGTH, CodeInput } from '../forms/CodeInput';
 import { FieldError } from '../forms/FieldError';
 
-/** After these failures the code stays in the input, since it may be valid. */
-const RETRYABLE_FAILURES: FailureCode[] = [
-  'offline',
-  'timeout',
-  'internal_error',
-  'database_unavailable',
-];
-
 export function InviteCodeForm({ onAccept }: { onAccept: (grant: Grant) => void }) {
   const { t } = useTranslation();
   const acceptance = useAcceptInvite();
@@ -32,7 +24,7 @@ export function InviteCodeForm({ onAccept }: { onAccept: (grant: Grant) => void 
 
   function handleError(error: unknown) {
     setErrorMessage(getErrorMessage(error));
-    if (!RETRYABLE_FAILURES.includes(getFailureCode(error))) {
+    if (!isTransientFailure(error)) {
       setCode('');
     }
   }

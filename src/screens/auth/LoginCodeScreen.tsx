@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ResendButton } from '../../components/auth/ResendButton';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { Screen } from '../../components/common/Screen';
@@ -14,6 +15,7 @@ import { FieldError } from '../../components/forms/FieldError';
 import { spacing } from '../../constants/theme';
 import { useRequestLoginCode, useSignIn } from '../../hooks/session';
 import type { ScreenProps } from '../../navigation/types';
+import { isTransientFailure } from '../../services/ApiError';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { showErrorToast, showToast } from '../../utils/toast';
 
@@ -25,7 +27,13 @@ export function LoginCodeScreen({ route }: ScreenProps<'LoginCode'>) {
   const [code, setCode] = useState('');
   const [resendCount, setResendCount] = useState(0);
 
-  function handleChangeText(text: string) {
+  function handleError(error: unknown) {
+    if (!isTransientFailure(error)) {
+      setCode('');
+    }
+  }
+
+  function enterCode(text: string) {
     if (signIn.isPending) {
       return;
     }
@@ -34,14 +42,14 @@ export function LoginCodeScreen({ route }: ScreenProps<'LoginCode'>) {
     setCode(digits);
     signIn.reset();
     if (digits.length === CODE_LENGTH) {
-      signIn.mutate({ email, code: digits }, { onError: () => setCode('') });
+      signIn.mutate({ email, code: digits }, { onError: handleError });
     }
   }
 
   function handleResend() {
     requestLoginCode.mutate(email, {
       onSuccess: () => {
-        handleChangeText('');
+        enterCode('');
         setResendCount(resendCount + 1);
         showToast({ tone: 'success', title: t('auth.code.resent') });
       },
@@ -68,10 +76,13 @@ export function LoginCodeScreen({ route }: ScreenProps<'LoginCode'>) {
             autoComplete="one-time-code"
             value={code}
             hasError={signIn.isError}
-            onChangeText={handleChangeText}
+            onChangeText={enterCode}
           />
           {signIn.isPending && <Spinner />}
           {signIn.isError && <FieldError message={getErrorMessage(signIn.error)} />}
+          {signIn.isError && code.length === CODE_LENGTH && (
+            <Button label={t('common.retry')} variant="tinted" onPress={() => enterCode(code)} />
+          )}
         </Card>
         <Text color="secondaryText" isCentered>
           {t('auth.code.help')}

@@ -61,6 +61,18 @@ describe('login code', () => {
     expect(screen.getByText(/That code is wrong/)).toBeVisible();
   });
 
+  it('is kept for a retry while offline', async () => {
+    const { api } = await renderApp({ user: null });
+    await submitEmail();
+    api.failure = 'offline';
+    await fillField('6-digit code', '482913');
+
+    api.failure = undefined;
+    await pressButton('Try again');
+
+    expect(screen.getByText('Find a doctor')).toBeVisible();
+  });
+
   it('can be requested again after 30 s', async () => {
     const { api } = await renderApp({ user: null });
     await submitEmail();

@@ -72,6 +72,15 @@ describe('booking', () => {
     expect(screen.getByText('Visit booked')).toBeVisible();
   });
 
+  it('offers a retry while the database is unavailable', async () => {
+    const { api } = await renderProfile();
+    api.setError('POST /appointments', 503, 'database_unavailable');
+
+    await pressButton(FREE_SLOT);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
   it('is not offered to a doctor', async () => {
     const { api } = await renderProfile({ user: buildDoctorUser({ id: 'doctor-2' }) });
 
