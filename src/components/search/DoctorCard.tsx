@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
 import { getPhotoUri } from '../../hooks/doctors';
+import { useNow } from '../../hooks/useNow';
 import type { DoctorSearchResult } from '../../services/schema.generated';
 import { formatClinicDateTime } from '../../utils/dateFormat';
 import { getLocalDate } from '../../utils/localTime';
@@ -21,6 +22,8 @@ export const DoctorCard = memo(function DoctorCard({ doctor }: { doctor: DoctorS
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nextStart = doctor.next_slot.starts_at;
+  // Re-renders the memoized card, whose "Tomorrow" becomes "Today" at midnight.
+  useNow();
 
   function handlePress() {
     navigation.navigate('DoctorProfile', {

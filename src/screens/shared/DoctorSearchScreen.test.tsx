@@ -6,7 +6,7 @@ import {
   pressButton,
   setOnline,
 } from '../../../test/actions';
-import { buildSearchResult } from '../../../test/factories/scheduling';
+import { buildSearchResult, buildSlot } from '../../../test/factories/scheduling';
 import { renderApp, restartApp } from '../../../test/renderApp';
 
 const POSITION = { lat: 42.3, lng: -71.1 };
@@ -161,5 +161,32 @@ describe('loading', () => {
     await setOnline(api, true);
 
     expect(screen.getByText('Dr. Amara Okafor')).toBeVisible();
+  });
+});
+
+describe('after midnight', () => {
+  async function advanceToNextDay() {
+    jest.setSystemTime(new Date('2027-02-02T00:00-05:00'));
+    await advanceTime(60_000);
+    await advanceTime();
+  }
+
+  it('a card shows the slot of the new day as "Today"', async () => {
+    const next_slot = buildSlot({ starts_at: '2027-02-02T09:00-05:00' });
+    await renderApp({ doctors: [buildSearchResult({ next_slot })] });
+
+    await advanceToNextDay();
+
+    expect(screen.getByText('Today, 9:00 AM')).toBeVisible();
+  });
+
+  it('the search drops the filter for the previous day', async () => {
+    const { api } = await renderApp();
+    await pressButton('Any day');
+    await chooseOption('Today');
+
+    await advanceToNextDay();
+
+    expect(getLastQuery(api).date).toBeUndefined();
   });
 });

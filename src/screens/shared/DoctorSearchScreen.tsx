@@ -11,18 +11,27 @@ import { OriginButton } from '../../components/search/OriginButton';
 import { SearchResults } from '../../components/search/SearchResults';
 import { useDoctorSearch, type DoctorSearchParams } from '../../hooks/doctors';
 import { useCurrentUser } from '../../hooks/session';
+import { useNow } from '../../hooks/useNow';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import type { ScreenProps } from '../../navigation/types';
+import { getLocalDate, type LocalDate } from '../../utils/localTime';
+import { getPlaceTimeZone } from '../../utils/place';
 
 const DEFAULT_FILTERS: DoctorSearchParams = { radius_km: 25 };
+
+function removePastDate(filters: DoctorSearchParams, today: LocalDate): DoctorSearchParams {
+  const isPast = filters.date !== undefined && filters.date < today;
+  return isPast ? { ...filters, date: undefined } : filters;
+}
 
 export function DoctorSearchScreen({ navigation }: ScreenProps<'DoctorSearch'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { origin, isOriginLoaded, setOrigin } = useSearchOrigin();
   const [text, setText] = useState('');
-  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [chosenFilters, setChosenFilters] = useState(DEFAULT_FILTERS);
   const [isPlaceSheetOpen, setIsPlaceSheetOpen] = useState(false);
+  const filters = removePastDate(chosenFilters, getLocalDate(useNow(), getPlaceTimeZone(origin)));
   const params = {
     ...filters,
     q: text,
@@ -32,7 +41,8 @@ export function DoctorSearchScreen({ navigation }: ScreenProps<'DoctorSearch'>) 
   };
   const query = useDoctorSearch(params, isOriginLoaded);
 
-  const changeFilters = (changes: DoctorSearchParams) => setFilters({ ...filters, ...changes });
+  const changeFilters = (changes: DoctorSearchParams) =>
+    setChosenFilters({ ...filters, ...changes });
   const openPlaceSheet = () => setIsPlaceSheetOpen(true);
 
   function renderBanner() {
