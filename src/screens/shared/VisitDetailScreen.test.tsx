@@ -96,6 +96,22 @@ describe('for the doctor', () => {
     expect(screen.getByText('I am ill.')).toBeVisible();
   });
 
+  it('does not carry a typed reason over to another appointment', async () => {
+    const appointments = [
+      buildAppointment({ id: 'first' }),
+      buildAppointment({ id: 'second', starts_at: '2027-02-04T09:00-05:00' }),
+    ];
+    await renderApp({ user: buildDoctorUser(), appointments });
+    await openScreen('VisitDetail', { appointmentId: 'first' });
+    await openScreen('VisitDetail', { appointmentId: 'second' });
+    await pressButton('Cancel visit');
+    await fillField('Reason', 'I am ill.');
+
+    await openScreen('VisitDetail', { appointmentId: 'first' });
+
+    expect(screen.queryByDisplayValue('I am ill.')).toBeNull();
+  });
+
   it('keeps the reason when the request fails', async () => {
     const { api } = await openCancelSheet();
     await fillField('Reason', 'I am ill.');

@@ -22,7 +22,10 @@ export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>) {
       <ScrollContent onRefresh={query.refetch}>
         <StaleDataBanner query={query} />
         <QueryContent query={query}>
-          {(appointment) => <VisitDetail appointment={appointment} now={now} />}
+          {/* A notification can switch this screen to another appointment. */}
+          {(appointment) => (
+            <VisitDetail key={appointment.id} appointment={appointment} now={now} />
+          )}
         </QueryContent>
       </ScrollContent>
     </Screen>
