@@ -1,8 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import {
-  queryOptions,
   useInfiniteQuery,
-  useQueries,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -18,6 +16,8 @@ import { FIRST_CURSOR, selectItems } from './pagination';
 import { useIsCurrentUser } from './session';
 import { useAppDispatch } from './store';
 import { useQueueEntries } from './uploadQueue';
+
+export const DEFAULT_TREND_RANGE = '7d';
 
 /** Another patient's data leaves memory with its screen, and a 403 checks the access at once. */
 function useAccessPolicy(patientId: string) {
@@ -95,29 +95,21 @@ export function useReading(patientId: string, readingId: string) {
   return { query, reading: query.data, isDeleted: getFailureCode(query.error) === 'not_found' };
 }
 
-function useTrendOptions(patientId: string, range: TrendRange) {
-  const { cacheOptions, handleError } = useAccessPolicy(patientId);
-  return (kind: ReadingKind) =>
-    queryOptions({
-      queryKey: readingKeys.forTrend(patientId, kind, range),
-      queryFn: ({ signal }) => fetchTrend(patientId, { kind, range }, signal).catch(handleError),
-      ...cacheOptions,
-    });
-}
-
 export function useTrend(patientId: string, kind: ReadingKind, range: TrendRange) {
-  const getOptions = useTrendOptions(patientId, range);
-  return useQuery(getOptions(kind));
+  const { cacheOptions, handleError } = useAccessPolicy(patientId);
+  return useQuery({
+    queryKey: readingKeys.forTrend(patientId, kind, range),
+    queryFn: ({ signal }) => fetchTrend(patientId, { kind, range }, signal).catch(handleError),
+    ...cacheOptions,
+  });
 }
 
-/** Keeps a trend of each kind in the cache, so that all of them show offline. */
-export function useTrendPreload(
-  patientId: string,
-  kinds: readonly ReadingKind[],
-  range: TrendRange,
-): void {
-  const getOptions = useTrendOptions(patientId, range);
-  useQueries({ queries: kinds.map(getOptions) });
+/** Requests the latest values and the charts before their components mount, and for offline use. */
+export function useOverviewPreload(patientId: string): void {
+  useReadings(patientId, 'glucose');
+  useReadings(patientId, 'bp');
+  useTrend(patientId, 'glucose', DEFAULT_TREND_RANGE);
+  useTrend(patientId, 'bp', DEFAULT_TREND_RANGE);
 }
 
 /** Refetches stale data when the screen gains focus, and returns the handler for pull to refresh. */

@@ -11,8 +11,9 @@ import { createScheduleHandlers } from './scheduleHandlers';
 import { createSharingHandlers } from './sharingHandlers';
 
 /** Sends the app's requests to a new fake. Each handler module reads its own keys of `data`. */
-export function installFakeApi(data = {}) {
+export function installFakeApi({ latencyMs, ...data } = {}) {
   const api = new FakeApi();
+  api.latencyMs = latencyMs;
   const handlers = {
     ...createAccountHandlers(data),
     ...createAppointmentHandlers(data),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useTrend, useTrendPreload } from '../../hooks/readings';
+import { DEFAULT_TREND_RANGE, useTrend } from '../../hooks/readings';
 import { useIsCurrentUser } from '../../hooks/session';
 import { useUploadStatus } from '../../hooks/uploadQueue';
 import {
@@ -21,8 +21,6 @@ import { getKindOptions } from '../readings/kindOptions';
 import { TrendPanel } from './TrendPanel';
 import { TrendStatistics } from './TrendStatistics';
 
-const DEFAULT_RANGE = '7d';
-
 interface TrendSectionProps {
   patientId: string;
   kinds: readonly ReadingKind[];
@@ -35,10 +33,9 @@ export function TrendSection({ patientId, kinds, defaultKind }: TrendSectionProp
   const isOwner = useIsCurrentUser(patientId);
   const { waitingCount } = useUploadStatus();
   const [chosenKind, setChosenKind] = useState<ReadingKind>();
-  const [range, setRange] = useState<TrendRange>(DEFAULT_RANGE);
+  const [range, setRange] = useState<TrendRange>(DEFAULT_TREND_RANGE);
   const kind = kinds.find((candidate) => candidate === chosenKind) ?? defaultKind;
   const query = useTrend(patientId, kind, range);
-  useTrendPreload(patientId, kinds, DEFAULT_RANGE);
   const statistics = query.data?.statistics;
   const isAwaitingUpload = isOwner && waitingCount > 0;
   const rangeOptions = trendRangeValues.map((value) => ({

@@ -10,7 +10,9 @@ import { HealthOverview } from '../../components/readings/HealthOverview';
 import { ReportRow } from '../../components/readings/ReportRow';
 import { UploadBanners } from '../../components/readings/UploadBanners';
 import { FollowedPatients } from '../../components/sharing/FollowedPatients';
+import { useOverviewPreload } from '../../hooks/readings';
 import { useCurrentUser } from '../../hooks/session';
+import { useSharedPatients } from '../../hooks/sharing/patients';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
 import { readingKindValues } from '../../services/schema.generated';
@@ -21,6 +23,8 @@ export function HealthScreen({ navigation }: ScreenProps<'Health'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const today = getLocalDate(useNow());
+  const patientsQuery = useSharedPatients();
+  useOverviewPreload(user.id);
 
   return (
     <Screen
@@ -45,10 +49,11 @@ export function HealthScreen({ navigation }: ScreenProps<'Health'>) {
         header={<UploadBanners />}
         actions={<AddReadingButtons isCompact />}
         trendActions={<ReportRow patientId={user.id} />}
-        footer={<FollowedPatients />}
+        footer={<FollowedPatients query={patientsQuery} />}
         emptyState={
           <>
             <FollowedPatients
+              query={patientsQuery}
               footer={<SectionHeading title={t('sharing.patients.ownReadings')} />}
             />
             <EmptyState
