@@ -34,6 +34,29 @@ module.exports = defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
+  // The browser preview renders a stray string or number, whereas a phone throws.
+  {
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXExpressionContainer > Literal[value=' ']",
+          message: 'Put the space in a string inside a Text element.',
+        },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXText[value=/\\S|^ +$/]",
+          message: 'Put raw text inside a Text element.',
+        },
+        {
+          selector:
+            "JSXExpressionContainer > LogicalExpression[operator='&&'][left.property.name='length']",
+          message: 'Compare the length, because && renders a 0.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
