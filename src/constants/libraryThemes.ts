@@ -1,5 +1,9 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  DefaultTheme as PaperDefaultTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 import { colors, fonts } from './theme';
 
 export const navigationTheme: Theme = {
@@ -14,18 +18,19 @@ export const navigationTheme: Theme = {
   },
 };
 
+// Paper's Babel plugin has no mapping for MD3LightTheme, whose import would bundle every component.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...PaperDefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fonts.medium } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaultTheme.colors,
     primary: colors.primary,
     surface: colors.surface,
     surfaceVariant: colors.tint,
     onSurface: colors.text,
     backdrop: colors.backdrop,
     elevation: {
-      ...MD3LightTheme.colors.elevation,
+      ...PaperDefaultTheme.colors.elevation,
       level2: colors.surface,
       level3: colors.surface,
     },
