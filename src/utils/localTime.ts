@@ -9,10 +9,20 @@ export type TimeZone = string | number | undefined;
 /** A calendar date without a time zone, as `yyyy-MM-dd`. Such strings sort chronologically. */
 export type LocalDate = string;
 
+/** Older Android versions lack these recent IANA names. Each maps to a zone with the same offsets. */
+const LEGACY_TIME_ZONE_NAMES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 export function getUtcOffsetMinutes(instant: Instant, timeZone?: TimeZone): number {
   const date = new Date(instant);
   if (typeof timeZone === 'string') {
-    return tzOffset(timeZone, date);
+    return tzOffset(LEGACY_TIME_ZONE_NAMES[timeZone] ?? timeZone, date);
   }
   return timeZone ?? 0 - date.getTimezoneOffset();
 }
