@@ -14,3 +14,22 @@ it.each([
 ])('formats $instant in $timeZone as $expected', ({ instant, timeZone, expected }) => {
   expect(formatDateTime(instant, timeZone).replace(/\s/g, ' ')).toBe(expected);
 });
+
+it.each([
+  ['en-GB', false, '3:10 pm'],
+  ['en-GB', null, '15:10'],
+  ['en-US', true, '15:10'],
+])(
+  'formats a time in %s with uses24hourClock %s as %s',
+  (languageTag, uses24hourClock, expected) => {
+    jest.isolateModules(() => {
+      jest.doMock('./locale', () => ({
+        phoneLocale: { languageTag },
+        phoneCalendar: { uses24hourClock },
+      }));
+      const { formatTime } = require('./dateFormat');
+
+      expect(formatTime('2027-02-01T15:10Z', 0).replace(/\s/g, ' ')).toBe(expected);
+    });
+  },
+);

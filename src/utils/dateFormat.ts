@@ -16,10 +16,18 @@ function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat 
   return new Intl.DateTimeFormat(phoneLocale.languageTag, { ...options, timeZone: 'UTC' });
 }
 
+/** Undefined selects the locale's default. */
+function getHourCycle() {
+  if (phoneCalendar.uses24hourClock === null) {
+    return undefined;
+  }
+  return phoneCalendar.uses24hourClock ? 'h23' : 'h12';
+}
+
 const TIME_FORMAT = createFormat({
   hour: 'numeric',
   minute: '2-digit',
-  hourCycle: phoneCalendar.uses24hourClock ? 'h23' : undefined,
+  hourCycle: getHourCycle(),
 });
 
 const DATE_FORMATS = {
