@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -11,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../constants/theme';
+import { useSlideIn } from '../../hooks/useSlideIn';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -30,11 +32,10 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const translateY = useSlideIn(SLIDE_DISTANCE);
 
-  useEffect(() => {
-    Animated.timing(translateY, { toValue: 0, duration: 220, useNativeDriver: true }).start();
-  }, [translateY]);
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal

@@ -1,7 +1,8 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { type PropsWithChildren } from 'react';
 import { Animated, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, spacing } from '../../constants/theme';
+import { useSlideIn } from '../../hooks/useSlideIn';
 
 /** Less than half of MIN_TOUCH_SIZE, so that a button does not slide out from under a press. */
 const SLIDE_DISTANCE = 16;
@@ -9,11 +10,7 @@ const SLIDE_DISTANCE = 16;
 /** Slides a Card in over the header. The rest of the screen stays usable. */
 export function TopOverlay({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(-SLIDE_DISTANCE));
-
-  useEffect(() => {
-    Animated.timing(translateY, { toValue: 0, duration: 220, useNativeDriver: true }).start();
-  }, [translateY]);
+  const translateY = useSlideIn(-SLIDE_DISTANCE);
 
   return (
     <Animated.View

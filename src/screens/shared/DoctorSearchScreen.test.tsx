@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   advanceTime,
   chooseOption,
@@ -96,6 +97,15 @@ describe('filters', () => {
     await chooseOption(option);
 
     expect(getLastQuery(api)).toMatchObject(expected);
+  });
+
+  it('dismisses the keyboard, which would cover the options', async () => {
+    await renderApp();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton('Any specialty');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('removes the distance limit from the empty state', async () => {
