@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, Easing, StyleSheet, View } from 'react-native';
+import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, spacing } from '../../constants/theme';
 import { useUndoBooking } from '../../hooks/booking';
 import { useAppDispatch } from '../../hooks/store';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
 import type { Appointment } from '../../services/schema.generated';
 import { undoClosed } from '../../store/undoableBookingsSlice';
@@ -23,9 +24,7 @@ export function UndoBar({ appointment }: { appointment: Appointment }) {
   const secondsLeft = useCountdown(durationMs);
   const [progress] = useState(() => new Animated.Value(1));
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(t('booking.announcement', { time }));
-  }, [t, time]);
+  useAnnouncement(t('booking.announcement', { time }));
 
   useEffect(() => {
     const animation = Animated.timing(progress, {

@@ -6,10 +6,10 @@ import { Text } from '../common/Text';
 /** The status of a Bluetooth operation of unknown duration. */
 export function PendingStatus({ title, message }: { title: string; message: string }) {
   return (
-    <Row gap="md" style={styles.status}>
+    <Row gap="md" aria-live="polite" style={styles.status}>
       <ActivityIndicator aria-hidden color={colors.primary} />
       <View style={styles.texts}>
-        <Text aria-live="polite" variant="label" color="link">
+        <Text variant="label" color="link">
           {title}
         </Text>
         <Text variant="caption" color="link">

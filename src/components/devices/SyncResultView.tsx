@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { SyncResult } from '../../bluetooth/types';
 import { useReadings } from '../../hooks/readings';
 import { useCurrentUser } from '../../hooks/session';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatNumber } from '../../utils/numberFormat';
 import { Banner } from '../common/Banner';
 import { ReadingRow } from '../readings/ReadingRow';
@@ -17,6 +18,8 @@ export function SyncResultView({ result }: { result: SyncResult }) {
   const newestId = result.readings.at(-1)?.id;
   // Read from the list, so that the row disappears when the user deletes the reading.
   const newestReading = useReadings(patientId).readings.find(({ id }) => id === newestId);
+  const addedText = t('devices.result.added', { count, countText: formatNumber(count) });
+  useAnnouncement(errorCode === null ? addedText : t(`devices.errors.${errorCode}.title`));
 
   return (
     <>
@@ -25,7 +28,7 @@ export function SyncResultView({ result }: { result: SyncResult }) {
         <Banner
           tone={count > 0 ? 'success' : 'info'}
           icon={count > 0 ? 'checkmark-circle' : 'information-circle'}
-          title={t('devices.result.added', { count, countText: formatNumber(count) })}
+          title={addedText}
           message={formatOtherCounts(summary)}
         />
       )}

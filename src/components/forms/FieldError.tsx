@@ -1,13 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 
 export function FieldError({ message }: { message: string }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Row gap="xs" role="alert">

@@ -77,7 +77,8 @@ function DialogSelect<Value extends string>({
     <View>
       <View aria-hidden>{children}</View>
       <Picker
-        aria-label={label}
+        // The Android picker drops aria-label.
+        accessibilityLabel={label}
         prompt={label}
         selectedValue={value}
         onValueChange={(newValue) => onChange(newValue)}

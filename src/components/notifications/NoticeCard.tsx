@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useOpenNotification } from '../../hooks/notifications/inbox';
 import type { Notice } from '../../hooks/notifications/notices';
 import { useCurrentUser } from '../../hooks/session';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { navigationRef } from '../../navigation/navigationRef';
 import { formatNotification } from '../../utils/notificationFormat';
 import { Button } from '../common/Button';
@@ -23,9 +23,7 @@ export function NoticeCard({ notice }: { notice: Notice }) {
   const openNotification = useOpenNotification();
   const handleTimeout = useEffectEvent(closeNotice);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility([title, message, highlight].join('\n'));
-  }, [title, message, highlight]);
+  useAnnouncement([title, message, highlight].join('\n'));
 
   useEffect(() => {
     if (isUrgent) {

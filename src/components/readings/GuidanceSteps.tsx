@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, tones, type Tone } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
@@ -14,6 +15,7 @@ interface GuidanceStepsProps {
 
 export function GuidanceSteps({ tone, title, steps, footnote }: GuidanceStepsProps) {
   const { color, backgroundColor } = tones[tone];
+  useAnnouncement(title);
 
   return (
     <Card role="alert" style={[styles.card, { backgroundColor, borderColor: colors[color] }]}>

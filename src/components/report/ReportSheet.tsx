@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReportSharing } from '../../hooks/useReportSharing';
 import { getFailureCode } from '../../services/ApiError';
 import { trendRangeValues, type TrendRange } from '../../services/schema.generated';
@@ -24,6 +25,8 @@ export function ReportSheet({ patientId, onClose }: ReportSheetProps) {
   const [range, setRange] = useState<TrendRange>('30d');
   const { mutate: shareReport, reset, isPending, isSuccess, error } = useReportSharing(patientId);
   const options = trendRangeValues.map((value) => ({ value, label: t(`trends.ranges.${value}`) }));
+
+  useAnnouncement(error ? t('report.failed') : undefined);
 
   function handleRangeChange(value: TrendRange) {
     if (!isPending) {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   advanceTime,
   chooseOption,
@@ -143,4 +144,15 @@ it('keeps the guidance but not the note on relatives after the upload', async ()
 
   expect(screen.getByText('Your blood sugar is low')).toBeVisible();
   expect(screen.queryByText(/haven’t been told yet/)).toBeNull();
+});
+
+it('announces the guidance to screen readers', async () => {
+  await renderHealth();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await addGlucose('55');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Your blood sugar is low',
+  );
 });
