@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Slot } from '../../services/schema.generated';
 import { Card } from '../common/Card';
 import { QueryContent } from '../common/QueryContent';
 import { Spinner } from '../common/Spinner';
-import { Text } from '../common/Text';
+import { SummaryRow } from '../common/SummaryRow';
 
 interface SlotsCardProps {
   title: string;
@@ -18,14 +18,7 @@ interface SlotsCardProps {
 export function SlotsCard({ title, hint, slotsQuery, children }: SlotsCardProps) {
   return (
     <Card>
-      <View>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {hint}
-        </Text>
-      </View>
+      <SummaryRow title={title} subtitle={hint} isHeading />
       <QueryContent query={slotsQuery} placeholder={<Spinner style={styles.placeholder} />}>
         {children}
       </QueryContent>

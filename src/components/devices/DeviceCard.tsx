@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { PairedDevice } from '../../bluetooth/types';
 import type { MeterSync } from '../../hooks/bluetooth';
 import { useUnpairDevice } from '../../hooks/devices';
@@ -10,7 +9,7 @@ import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
-import { Row } from '../common/Row';
+import { SummaryRow } from '../common/SummaryRow';
 import { Text } from '../common/Text';
 import { DEVICE_ICONS, formatDeviceKind } from './deviceFormat';
 import { SyncProgressView } from './SyncProgressView';
@@ -80,21 +79,17 @@ function DeviceSummary({ device }: { device: PairedDevice }) {
   const now = useNow();
 
   return (
-    <Row gap="md">
-      <IconTile icon={DEVICE_ICONS[device.kind]} size={48} />
-      <View accessible style={styles.texts}>
-        <Text variant="item">{device.model}</Text>
-        <Text variant="caption" color="secondaryText">
-          {formatDeviceKind(device)}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {device.last_sync_at === null
-            ? t('devices.neverSynced')
-            : t('devices.lastSync', { age: formatAge(device.last_sync_at, now) })}
-        </Text>
-      </View>
-    </Row>
+    <SummaryRow
+      accessible
+      leading={<IconTile icon={DEVICE_ICONS[device.kind]} size={48} />}
+      title={device.model}
+      subtitle={formatDeviceKind(device)}
+    >
+      <Text variant="caption" color="secondaryText">
+        {device.last_sync_at === null
+          ? t('devices.neverSynced')
+          : t('devices.lastSync', { age: formatAge(device.last_sync_at, now) })}
+      </Text>
+    </SummaryRow>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -7,7 +7,7 @@ import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
-import { Text } from '../common/Text';
+import { SummaryRow } from '../common/SummaryRow';
 import { BluetoothErrorBanner } from './BluetoothErrorBanner';
 import { DEVICE_ICONS } from './deviceFormat';
 import { PendingStatus } from './PendingStatus';
@@ -30,20 +30,18 @@ export function NearbyMeterCard(props: NearbyMeterCardProps) {
   return (
     <Card>
       <Row isSpread canWrap>
-        <Row gap="md" style={styles.summary}>
-          <IconTile icon={DEVICE_ICONS[kind]} tone="neutral" size={44} />
-          <View style={styles.texts}>
-            <Text variant="item">{model}</Text>
-            <Text variant="caption" color="secondaryText">
-              {t(`devices.kinds.${kind}`)}
-            </Text>
-            {!canSync && (
-              <IconText icon="alert-circle" color="warning">
-                {t('devices.unsupported.badge')}
-              </IconText>
-            )}
-          </View>
-        </Row>
+        <SummaryRow
+          leading={<IconTile icon={DEVICE_ICONS[kind]} tone="neutral" size={44} />}
+          title={model}
+          subtitle={t(`devices.kinds.${kind}`)}
+          style={styles.summary}
+        >
+          {!canSync && (
+            <IconText icon="alert-circle" color="warning">
+              {t('devices.unsupported.badge')}
+            </IconText>
+          )}
+        </SummaryRow>
         {!isPairing && (
           <View style={styles.action}>
             <Button
@@ -72,7 +70,6 @@ export function NearbyMeterCard(props: NearbyMeterCardProps) {
 
 const styles = StyleSheet.create({
   summary: { flexBasis: '75%', flexGrow: 100 },
-  texts: { flex: 1 },
   // With large text, the button wraps and then fills its own line.
   action: { flexGrow: 1 },
 });

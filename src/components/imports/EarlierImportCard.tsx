@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useUndoImport } from '../../hooks/imports';
 import type { Import } from '../../services/schema.generated';
 import { formatDateTime } from '../../utils/dateFormat';
@@ -8,8 +7,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';
 import { IconTile } from '../common/IconTile';
-import { Row } from '../common/Row';
-import { Text } from '../common/Text';
+import { SummaryRow } from '../common/SummaryRow';
 
 export function EarlierImportCard({ item }: { item: Import }) {
   const { t } = useTranslation();
@@ -18,15 +16,11 @@ export function EarlierImportCard({ item }: { item: Import }) {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="document-text" />
-        <View style={styles.texts}>
-          <Text variant="item">{name}</Text>
-          <Text variant="caption" color="secondaryText">
-            {t('imports.history.time', { time: formatDateTime(item.created_at) })}
-          </Text>
-        </View>
-      </Row>
+      <SummaryRow
+        leading={<IconTile icon="document-text" />}
+        title={name}
+        subtitle={t('imports.history.time', { time: formatDateTime(item.created_at) })}
+      />
       <IconText icon="pulse">
         {`${formatReadingCount(item.created_count)} · ${formatImportDates(item)}`}
       </IconText>
@@ -42,5 +36,3 @@ export function EarlierImportCard({ item }: { item: Import }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1 } });

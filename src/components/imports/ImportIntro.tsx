@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
 import { formatNumber } from '../../utils/numberFormat';
 import { Badge } from '../common/Badge';
@@ -7,6 +7,7 @@ import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
+import { SummaryRow } from '../common/SummaryRow';
 import { Text } from '../common/Text';
 
 const STEPS = ['export', 'choose', 'check'] as const;
@@ -17,17 +18,12 @@ export function ImportIntro() {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="file-tray-full" size={48} />
-        <View style={styles.texts}>
-          <Text role="heading" variant="heading">
-            {t('imports.intro.title')}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {t('imports.intro.message')}
-          </Text>
-        </View>
-      </Row>
+      <SummaryRow
+        leading={<IconTile icon="file-tray-full" size={48} />}
+        title={t('imports.intro.title')}
+        subtitle={t('imports.intro.message')}
+        isHeading
+      />
       {STEPS.map((step, index) => (
         <Row key={step} accessible gap="md" style={styles.step}>
           <Text variant="badge" color="link" isCentered style={styles.stepNumber}>
@@ -50,7 +46,6 @@ export function ImportIntro() {
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
   step: { alignItems: 'flex-start' },
   stepNumber: {
     flexShrink: 0,

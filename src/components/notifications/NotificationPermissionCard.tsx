@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import {
   useNotificationPermission,
@@ -9,7 +8,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
-import { Row } from '../common/Row';
+import { SummaryRow } from '../common/SummaryRow';
 import { Text } from '../common/Text';
 
 interface NotificationPermissionCardProps {
@@ -34,17 +33,19 @@ export function NotificationPermissionCard({
   }
   return (
     <Card aria-live="polite">
-      <Row gap="md">
-        <IconTile
-          icon={isDenied ? 'notifications-off' : 'notifications'}
-          tone={isDenied ? 'warning' : 'info'}
-          size={40}
-        />
-        <Text variant="item" style={styles.title}>
-          {t(`notifications.permission.${purpose}.title`)}
-        </Text>
-        {onDismiss && <IconButton icon="close" label={t('common.dismiss')} onPress={onDismiss} />}
-      </Row>
+      <SummaryRow
+        leading={
+          <IconTile
+            icon={isDenied ? 'notifications-off' : 'notifications'}
+            tone={isDenied ? 'warning' : 'info'}
+            size={40}
+          />
+        }
+        title={t(`notifications.permission.${purpose}.title`)}
+        trailing={
+          onDismiss && <IconButton icon="close" label={t('common.dismiss')} onPress={onDismiss} />
+        }
+      />
       <Text>{t(`notifications.permission.${purpose}.message`)}</Text>
       {isDenied ? (
         <Button
@@ -64,5 +65,3 @@ export function NotificationPermissionCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ title: { flex: 1 } });

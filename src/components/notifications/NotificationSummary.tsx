@@ -8,7 +8,7 @@ import { formatNotification } from '../../utils/notificationFormat';
 import { formatAge } from '../../utils/readingFormat';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
-import { Row } from '../common/Row';
+import { SummaryRow } from '../common/SummaryRow';
 import { Text } from '../common/Text';
 import { FLAG_APPEARANCE } from '../readings/readingAppearance';
 
@@ -48,16 +48,12 @@ export function NotificationSummary({ notification, trailing }: NotificationSumm
 
   return (
     <>
-      <Row gap="md">
-        <IconTile icon={icon} tone={tone} size={40} />
-        <View style={styles.titles}>
-          <Text variant="item">{title}</Text>
-          <Text variant="caption" color="secondaryText">
-            {formatAge(notification.created_at, now)}
-          </Text>
-        </View>
-        {trailing}
-      </Row>
+      <SummaryRow
+        leading={<IconTile icon={icon} tone={tone} size={40} />}
+        title={title}
+        subtitle={formatAge(notification.created_at, now)}
+        trailing={trailing}
+      />
       <View style={styles.texts}>
         <Text>{message}</Text>
         {highlight !== undefined && <Text variant="item">{highlight}</Text>}
@@ -68,6 +64,5 @@ export function NotificationSummary({ notification, trailing }: NotificationSumm
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1 },
   texts: { gap: 2 },
 });

@@ -1,13 +1,12 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
-import { Row } from '../common/Row';
-import { Text } from '../common/Text';
+import { SummaryRow } from '../common/SummaryRow';
 
 interface AvailabilityCardProps {
   icon: IconName;
@@ -24,17 +23,13 @@ export function AvailabilityCard(props: AvailabilityCardProps) {
 
   return (
     <Card style={styles.card}>
-      <Row gap="md" style={styles.header}>
-        <IconTile icon={icon} size={44} />
-        <View style={styles.texts}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {hint}
-          </Text>
-        </View>
-      </Row>
+      <SummaryRow
+        leading={<IconTile icon={icon} size={44} />}
+        title={title}
+        subtitle={hint}
+        isHeading
+        style={styles.header}
+      />
       {Children.map(children, (row) => (
         <>
           <Divider />
@@ -49,5 +44,4 @@ export function AvailabilityCard(props: AvailabilityCardProps) {
 const styles = StyleSheet.create({
   card: { gap: 0 },
   header: { marginBottom: spacing.md },
-  texts: { flex: 1 },
 });

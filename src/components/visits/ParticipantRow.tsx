@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../common/Avatar';
-import { Row } from '../common/Row';
-import { Text } from '../common/Text';
+import { SummaryRow } from '../common/SummaryRow';
 import { formatParticipantName } from './visitFormat';
 
 interface ParticipantRowProps {
@@ -14,19 +12,11 @@ interface ParticipantRowProps {
 
 export function ParticipantRow({ participant, photoUri, details, trailing }: ParticipantRowProps) {
   return (
-    <Row gap="md">
-      <Avatar name={participant?.name ?? ''} photoUri={photoUri} />
-      <View style={styles.texts}>
-        <Text variant="item">{formatParticipantName(participant)}</Text>
-        {details !== undefined && (
-          <Text variant="caption" color="secondaryText">
-            {details}
-          </Text>
-        )}
-      </View>
-      {trailing}
-    </Row>
+    <SummaryRow
+      leading={<Avatar name={participant?.name ?? ''} photoUri={photoUri} />}
+      title={formatParticipantName(participant)}
+      subtitle={details}
+      trailing={trailing}
+    />
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1 } });
