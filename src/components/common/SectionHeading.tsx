@@ -3,14 +3,21 @@ import { Button } from './Button';
 import { Row } from './Row';
 import { Text } from './Text';
 
-/** `onSeeAll` adds a link to the whole list of which the section shows a part. */
-export function SectionHeading({ title, onSeeAll }: { title: string; onSeeAll?: () => void }) {
+interface SectionHeadingProps {
+  title: string;
+  trailing?: ReactNode;
+  /** Adds a link to the whole list of which the section shows a part. */
+  onSeeAll?: () => void;
+}
+
+export function SectionHeading({ title, trailing, onSeeAll }: SectionHeadingProps) {
   const { t } = useTranslation();
   return (
     <Row isSpread canWrap>
       <Text role="heading" variant="heading">
         {title}
       </Text>
+      {trailing}
       {onSeeAll && (
         <Button label={t('common.seeAll')} variant="link" isCompact onPress={onSeeAll} />
       )}

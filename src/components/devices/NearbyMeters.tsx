@@ -43,17 +43,7 @@ export function NearbyMeters({ pairedDevices, onPaired }: NearbyMetersProps) {
   }
   return (
     <>
-      <Row isSpread canWrap>
-        <SectionHeading title={t('devices.scan.title')} />
-        {isScanning && (
-          <Row>
-            <ActivityIndicator aria-hidden color={colors.primary} />
-            <Text variant="caption" color="secondaryText">
-              {t('devices.scan.scanning')}
-            </Text>
-          </Row>
-        )}
-      </Row>
+      <SectionHeading title={t('devices.scan.title')} trailing={isScanning && <ScanIndicator />} />
       {meters.length === 0 ? (
         <EmptyState
           icon="bluetooth"
@@ -75,5 +65,17 @@ export function NearbyMeters({ pairedDevices, onPaired }: NearbyMetersProps) {
       )}
       {!isScanning && <Button {...rescanProps} icon="refresh" variant="link" />}
     </>
+  );
+}
+
+function ScanIndicator() {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <ActivityIndicator aria-hidden color={colors.primary} />
+      <Text variant="caption" color="secondaryText">
+        {t('devices.scan.scanning')}
+      </Text>
+    </Row>
   );
 }

@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';
-import { Row } from '../common/Row';
+import { SectionHeading } from '../common/SectionHeading';
 import { Text } from '../common/Text';
 import { Stars } from './Stars';
 
@@ -20,12 +20,7 @@ export function OwnRatingCard({ rating, now }: { rating: Rating; now: number }) 
 
   return (
     <Card>
-      <Row isSpread canWrap>
-        <Text role="heading" variant="heading">
-          {t('visits.rating.own')}
-        </Text>
-        <Stars value={rating.stars} />
-      </Row>
+      <SectionHeading title={t('visits.rating.own')} trailing={<Stars value={rating.stars} />} />
       {rating.feedback !== null && <Text>{rating.feedback}</Text>}
       <IconText icon="information-circle-outline">
         {isEditable

@@ -5,6 +5,7 @@ import type { Doctor } from '../../services/schema.generated';
 import { formatNumber } from '../../utils/numberFormat';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
+import { SectionHeading } from '../common/SectionHeading';
 import { Text } from '../common/Text';
 import { Stars } from './Stars';
 
@@ -40,9 +41,7 @@ export function RatingSummaryCard({ doctor }: { doctor: Doctor }) {
 
   return (
     <Card>
-      <Text role="heading" variant="heading">
-        {t('doctor.reviews')}
-      </Text>
+      <SectionHeading title={t('doctor.reviews')} />
       {doctor.rating_avg === null ? (
         <Text color="secondaryText">{t('doctor.noReviews')}</Text>
       ) : (

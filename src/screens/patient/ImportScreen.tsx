@@ -3,8 +3,8 @@ import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { SectionHeading } from '../../components/common/SectionHeading';
 import { StackHeader } from '../../components/common/StackHeader';
-import { Text } from '../../components/common/Text';
 import { EarlierImportCard } from '../../components/imports/EarlierImportCard';
 import { FileImport } from '../../components/imports/FileImport';
 import { ImportIntro } from '../../components/imports/ImportIntro';
@@ -57,9 +57,7 @@ export function ImportScreen() {
           <>
             <ImportIntro />
             {importsQuery.data?.length !== 0 && (
-              <Text role="heading" variant="heading">
-                {t('imports.history.title')}
-              </Text>
+              <SectionHeading title={t('imports.history.title')} />
             )}
           </>
         }

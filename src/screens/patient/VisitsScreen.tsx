@@ -6,9 +6,9 @@ import { Button } from '../../components/common/Button';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SectionHeading } from '../../components/common/SectionHeading';
 import { StaleDataBanner } from '../../components/common/StaleDataBanner';
 import { TabHeader } from '../../components/common/TabHeader';
-import { Text } from '../../components/common/Text';
 import { NoVisits } from '../../components/visits/NoVisits';
 import { PagedVisitList } from '../../components/visits/PagedVisitList';
 import { PatientVisitCard } from '../../components/visits/PatientVisitCard';
@@ -33,11 +33,7 @@ function UpcomingVisits({ query }: { query: UseInfiniteQueryResult<Appointment[]
     <ScrollContent onRefresh={() => Promise.all([query.refetch(), ratableQuery.refetch()])}>
       <StaleDataBanner query={query} />
       <QueryContent query={query}>{(appointments) => appointments.map(renderCard)}</QueryContent>
-      {ratableAppointments.length > 0 && (
-        <Text role="heading" variant="heading">
-          {t('visits.rating.prompt')}
-        </Text>
-      )}
+      {ratableAppointments.length > 0 && <SectionHeading title={t('visits.rating.prompt')} />}
       {ratableAppointments.map(renderCard)}
       {query.data?.length === 0 && (
         <NoVisits period="upcoming">

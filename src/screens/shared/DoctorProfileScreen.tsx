@@ -5,6 +5,7 @@ import { PagedList } from '../../components/common/PagedList';
 import { QueryPlaceholder } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SectionHeading } from '../../components/common/SectionHeading';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { ClinicCard } from '../../components/doctors/ClinicCard';
@@ -52,9 +53,7 @@ export function DoctorProfileScreen({ route }: ScreenProps<'DoctorProfile'>) {
             <BookingCard doctor={doctor} slotsQuery={slotsQuery} initialDate={date} />
             {doctor.bio !== '' && (
               <Card>
-                <Text role="heading" variant="heading">
-                  {t('doctor.about')}
-                </Text>
+                <SectionHeading title={t('doctor.about')} />
                 <Text>{doctor.bio}</Text>
               </Card>
             )}
