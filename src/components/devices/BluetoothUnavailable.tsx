@@ -3,7 +3,7 @@ import type { BluetoothState } from '../../adapters/bluetooth';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { ManualEntryButton } from './ManualEntryButton';
+import { ManualEntryButton } from '../readings/ManualEntryButton';
 
 export function BluetoothUnavailable({ state }: { state: Exclude<BluetoothState, 'on'> }) {
   const { t } = useTranslation();

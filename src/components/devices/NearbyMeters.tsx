@@ -9,7 +9,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Row } from '../common/Row';
 import { SectionHeading } from '../common/SectionHeading';
 import { Text } from '../common/Text';
-import { ManualEntryButton } from './ManualEntryButton';
+import { ManualEntryButton } from '../readings/ManualEntryButton';
 import { PairingList } from './PairingList';
 
 interface NearbyMetersProps {

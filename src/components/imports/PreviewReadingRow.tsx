@@ -1,19 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { ImportPreviewReading } from '../../services/schema.generated';
-import {
-  formatContext,
-  formatReadingDateTime,
-  formatUnit,
-  formatValue,
-} from '../../utils/readingFormat';
+import { formatContext, formatReadingDateTime } from '../../utils/readingFormat';
 import type { GlucoseUnits } from '../../utils/readingRules';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { FlagBadge } from '../readings/FlagBadge';
+import { FlaggedValue } from '../readings/FlaggedValue';
 import { KIND_ICONS } from '../readings/readingAppearance';
-import { ValueWithUnit } from '../readings/ReadingValue';
 
 interface PreviewReadingRowProps {
   reading: ImportPreviewReading;
@@ -27,14 +21,7 @@ export function PreviewReadingRow({ reading, units }: PreviewReadingRowProps) {
     <Row accessible gap="md" style={styles.row}>
       <IconTile icon={KIND_ICONS[reading.kind]} />
       <View style={styles.content}>
-        <Row isSpread canWrap gap="xs">
-          <ValueWithUnit
-            value={formatValue(reading, units)}
-            unit={formatUnit(reading.kind, units)}
-            variant="item"
-          />
-          <FlagBadge flag={reading.flag} />
-        </Row>
+        <FlaggedValue values={reading} units={units} />
         <Text variant="caption" color="secondaryText">
           {details.filter(Boolean).join(' · ')}
         </Text>

@@ -1,15 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { ReadingKind } from '../../services/schema.generated';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
+import { ManualEntryButton, type ManualEntryButtonProps } from './ManualEntryButton';
 
-interface AddReadingButtonsProps {
-  kind?: ReadingKind;
-  isCompact?: boolean;
-}
-
-export function AddReadingButtons({ kind, isCompact }: AddReadingButtonsProps) {
+export function AddReadingButtons({ kind, isCompact }: ManualEntryButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -21,13 +16,7 @@ export function AddReadingButtons({ kind, isCompact }: AddReadingButtonsProps) {
         isCompact={isCompact}
         onPress={() => navigation.navigate('Devices', { startSync: true })}
       />
-      <Button
-        label={t('readings.addManually')}
-        icon="add"
-        variant="tinted"
-        isCompact={isCompact}
-        onPress={() => navigation.navigate('ReadingForm', { kind })}
-      />
+      <ManualEntryButton kind={kind} isCompact={isCompact} />
     </ButtonRow>
   );
 }

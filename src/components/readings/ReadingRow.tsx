@@ -17,9 +17,8 @@ import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { FlagBadge } from './FlagBadge';
+import { FlaggedValue } from './FlaggedValue';
 import { KIND_ICONS } from './readingAppearance';
-import { ReadingValue } from './ReadingValue';
 
 interface ReadingRowProps {
   patientId: string;
@@ -58,10 +57,7 @@ export function ReadingRow({ patientId, reading, hasDate }: ReadingRowProps) {
     >
       <IconTile icon={KIND_ICONS[kind]} />
       <View style={styles.content}>
-        <Row isSpread canWrap gap="xs">
-          <ReadingValue values={reading} variant="item" />
-          <FlagBadge flag={flag} />
-        </Row>
+        <FlaggedValue values={reading} />
         <Row gap="xs">
           <Text variant="caption" color="secondaryText">
             {details.join(' · ')}

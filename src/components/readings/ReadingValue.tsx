@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../hooks/session';
 import type { FlaggedValues } from '../../services/schema.generated';
 import { formatUnit, formatValue, getKind } from '../../utils/readingFormat';
+import type { GlucoseUnits } from '../../utils/readingRules';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 
@@ -24,9 +25,17 @@ export function ValueWithUnit({ value, unit, variant = 'value' }: ValueWithUnitP
   );
 }
 
-/** Shows the values of a reading or an aggregate in the viewer's units. */
-export function ReadingValue({ values, variant }: { values: FlaggedValues; variant?: Variant }) {
-  const { units } = useCurrentUser();
+export interface ReadingValueProps {
+  /** Those of a reading or an aggregate. */
+  values: FlaggedValues;
+  /** Defaults to the viewer's units. */
+  units?: GlucoseUnits;
+  variant?: Variant;
+}
+
+export function ReadingValue(props: ReadingValueProps) {
+  const user = useCurrentUser();
+  const { values, units = user.units, variant } = props;
   return (
     <ValueWithUnit
       value={formatValue(values, units)}

@@ -17,7 +17,7 @@ interface FilterBarProps {
   filters: DoctorSearchParams;
   origin: Place | undefined;
   onChange: (changes: DoctorSearchParams) => void;
-  /** Called in place of the distance filter while there is no origin to measure from. */
+  /** Called instead of the distance filter while there is no origin to measure from. */
   onOriginRequest: () => void;
 }
 

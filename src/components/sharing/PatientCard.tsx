@@ -12,9 +12,8 @@ import { Icon } from '../common/Icon';
 import { IconText } from '../common/IconText';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { FlagBadge } from '../readings/FlagBadge';
+import { FlaggedValue } from '../readings/FlaggedValue';
 import { FLAG_APPEARANCE, KIND_ICONS } from '../readings/readingAppearance';
-import { ReadingValue } from '../readings/ReadingValue';
 import { ParticipantRow } from '../visits/ParticipantRow';
 import { formatPatientFacts } from '../visits/visitFormat';
 
@@ -52,10 +51,7 @@ function KindSummary({ patient, kind, now }: PatientCardProps & { kind: ReadingK
     <Row gap="md" style={styles.summary}>
       <Icon name={KIND_ICONS[kind]} color="accent" />
       <View style={styles.values}>
-        <Row isSpread canWrap gap="xs">
-          <ReadingValue values={reading} variant="item" />
-          <FlagBadge flag={reading.flag} />
-        </Row>
+        <FlaggedValue values={reading} />
         <Text variant="caption" color="secondaryText">
           {details.filter(Boolean).join(' · ')}
         </Text>

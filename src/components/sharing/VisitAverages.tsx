@@ -8,8 +8,7 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { FlagBadge } from '../readings/FlagBadge';
-import { ReadingValue } from '../readings/ReadingValue';
+import { FlaggedValue } from '../readings/FlaggedValue';
 
 /** A patient's 30-day averages, as a button that opens the readings. */
 export function VisitAverages({ patientId, averages }: { patientId: string; averages: Averages }) {
@@ -30,10 +29,7 @@ export function VisitAverages({ patientId, averages }: { patientId: string; aver
         <Icon name="chevron-forward" size={16} color="link" />
       </Row>
       {values.map((average) => (
-        <Row key={getKind(average)} isSpread canWrap gap="xs">
-          <ReadingValue values={average} variant="item" />
-          <FlagBadge flag={average.flag} />
-        </Row>
+        <FlaggedValue key={getKind(average)} values={average} />
       ))}
     </Touchable>
   );

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { ReportSheet } from '../report/ReportSheet';
+import { ReportSheet } from './ReportSheet';
 
-/** Takes the place of ReportButton on the Health tab, whose header has no room for it. */
+/** Replaces ReportButton on the Health tab, whose header has no room for it. */
 export function ReportRow({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { ReadingKind } from '../../services/schema.generated';
 import { Button } from '../common/Button';
 
-export function ManualEntryButton() {
+export interface ManualEntryButtonProps {
+  kind?: ReadingKind;
+  isCompact?: boolean;
+}
+
+export function ManualEntryButton({ kind, isCompact }: ManualEntryButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -11,7 +17,8 @@ export function ManualEntryButton() {
       label={t('readings.addManually')}
       icon="add"
       variant="tinted"
-      onPress={() => navigation.navigate('ReadingForm')}
+      isCompact={isCompact}
+      onPress={() => navigation.navigate('ReadingForm', { kind })}
     />
   );
 }
