@@ -1,4 +1,5 @@
 import type { ReadingInput } from '../services/schema.generated';
+import { getUtcOffsetMinutes } from '../utils/localTime';
 import { validateValues } from '../utils/readingRules';
 import type { MeterRecord } from './DeviceDriver';
 import { createReadingId } from './ids';
@@ -121,8 +122,7 @@ export class RecordImporter {
       ...measurement,
       id,
       measured_at: measuredAt.toISOString(),
-      // Subtraction, because negation gives -0 in UTC.
-      utc_offset_minutes: 0 - measuredAt.getTimezoneOffset(),
+      utc_offset_minutes: getUtcOffsetMinutes(measuredAt),
       source: 'device',
       device_id: this.options.device.id,
     };

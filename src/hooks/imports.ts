@@ -18,7 +18,7 @@ import { readingKeys } from '../store/readingCache';
 import { uploadQueue } from '../store/uploadQueue/thunks';
 import { getErrorMessage } from '../utils/errorMessage';
 import { playSuccessHaptic } from '../utils/haptics';
-import { formatReadingCount } from '../utils/importFormat';
+import { formatReadingCount } from '../utils/readingFormat';
 import { showErrorToast, showToast, type ToastContent } from '../utils/toast';
 import { FIRST_CURSOR, selectItems } from './pagination';
 import { useCurrentUser } from './session';

@@ -5,6 +5,7 @@ import {
   differsFromPhoneTime,
   getLocalDate,
   getWallClock,
+  isInCurrentYear,
   type Instant,
   type LocalDate,
   type TimeZone,
@@ -62,10 +63,8 @@ export function formatRelativeDate(date: LocalDate, timeZone?: TimeZone): string
       return t('common.today');
     case 1:
       return t('common.tomorrow');
-    default: {
-      const isThisYear = date.slice(0, 4) === getLocalDate(Date.now(), timeZone).slice(0, 4);
-      return formatDate(date, isThisYear ? 'weekdayMonthDay' : 'monthDayYear');
-    }
+    default:
+      return formatDate(date, isInCurrentYear(date, timeZone) ? 'weekdayMonthDay' : 'monthDayYear');
   }
 }
 

@@ -1,12 +1,5 @@
-import { t } from 'i18next';
 import type { Import } from '../services/schema.generated';
 import { formatDate } from './dateFormat';
-import { formatNumber } from './numberFormat';
-
-/** Returns "1 reading" or "1,204 readings". */
-export function formatReadingCount(count: number): string {
-  return t('imports.readingCount', { count, countText: formatNumber(count) });
-}
 
 /** Returns "Mar 4, 2025 – Mar 14, 2025", or one date if both are equal. */
 export function formatImportDates(totals: Pick<Import, 'first_date' | 'last_date'>): string {

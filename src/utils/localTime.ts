@@ -24,6 +24,7 @@ export function getUtcOffsetMinutes(instant: Instant, timeZone?: TimeZone): numb
   if (typeof timeZone === 'string') {
     return tzOffset(LEGACY_TIME_ZONE_NAMES[timeZone] ?? timeZone, date);
   }
+  // Subtraction, because negation gives -0 in UTC.
   return timeZone ?? 0 - date.getTimezoneOffset();
 }
 
@@ -50,6 +51,10 @@ export function listDatesFromToday(dayCount: number, timeZone?: TimeZone): Local
 /** Returns 0 for today in `timeZone`, 1 for tomorrow, -1 for yesterday, and so on. */
 export function countDaysFromToday(date: LocalDate, timeZone?: TimeZone): number {
   return (Date.parse(date) - Date.parse(getLocalDate(Date.now(), timeZone))) / millisecondsInDay;
+}
+
+export function isInCurrentYear(date: LocalDate, timeZone?: TimeZone): boolean {
+  return date.slice(0, 4) === getLocalDate(Date.now(), timeZone).slice(0, 4);
 }
 
 export function differsFromPhoneTime(instant: Instant, timeZone: TimeZone): boolean {

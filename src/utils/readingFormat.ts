@@ -1,8 +1,8 @@
 import {
+  daysInYear,
   millisecondsInDay,
   millisecondsInHour,
   millisecondsInMinute,
-  daysInYear,
 } from 'date-fns/constants';
 import { t } from 'i18next';
 import type { Reading, ReadingKind } from '../services/schema.generated';
@@ -89,4 +89,9 @@ export function formatAge(instant: Instant, now: Instant): string {
   return unit === undefined
     ? t('readings.age.now')
     : t(`readings.age.${unit.name}`, { count: Math.floor(ageMs / unit.durationMs) });
+}
+
+/** Returns "1 reading" or "1,204 readings". */
+export function formatReadingCount(count: number): string {
+  return t('readings.count', { count, countText: formatNumber(count) });
 }

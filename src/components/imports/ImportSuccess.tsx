@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUndoImport } from '../../hooks/imports';
 import type { ImportResult } from '../../services/schema.generated';
-import { formatReadingCount } from '../../utils/importFormat';
+import { formatReadingCount } from '../../utils/readingFormat';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { EmptyState } from '../common/EmptyState';

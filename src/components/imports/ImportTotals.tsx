@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ImportResult } from '../../services/schema.generated';
-import { formatImportDates, formatReadingCount } from '../../utils/importFormat';
+import { formatImportDates } from '../../utils/importFormat';
 import { formatNumber } from '../../utils/numberFormat';
-import { formatUnit } from '../../utils/readingFormat';
+import { formatReadingCount, formatUnit } from '../../utils/readingFormat';
 import { ListGroup } from '../common/ListGroup';
 import { ValueRow } from '../common/ValueRow';
 

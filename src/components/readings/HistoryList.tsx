@@ -8,7 +8,7 @@ import { DerivedPagedList } from '../common/PagedList';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { AddReadingButtons } from './AddReadingButtons';
 import { IncompleteListBanner } from './IncompleteListBanner';
-import { getKindOptions } from './kindOptions';
+import { listKindOptions } from './kindOptions';
 import { groupByDay, ReadingDay } from './ReadingDay';
 
 interface HistoryListProps {
@@ -27,7 +27,7 @@ export function HistoryList({ patientId, kinds, initialKind }: HistoryListProps)
   const days = useMemo(() => groupByDay(readings), [readings]);
   const kindOptions = [
     { value: undefined, label: t('readings.history.all') },
-    ...getKindOptions(kinds),
+    ...listKindOptions(kinds),
   ];
 
   return (

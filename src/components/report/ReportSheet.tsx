@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReportSharing } from '../../hooks/useReportSharing';
 import { getFailureCode } from '../../services/ApiError';
-import { trendRangeValues, type TrendRange } from '../../services/schema.generated';
+import { type TrendRange } from '../../services/schema.generated';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -13,6 +13,7 @@ import { Row } from '../common/Row';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
+import { listRangeOptions } from '../trends/rangeOptions';
 
 interface ReportSheetProps {
   patientId: string;
@@ -24,7 +25,6 @@ export function ReportSheet({ patientId, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
   const [range, setRange] = useState<TrendRange>('30d');
   const { mutate: shareReport, reset, isPending, isSuccess, error } = useReportSharing(patientId);
-  const options = trendRangeValues.map((value) => ({ value, label: t(`trends.ranges.${value}`) }));
 
   useAnnouncement(error ? t('report.failed') : undefined);
 
@@ -69,7 +69,7 @@ export function ReportSheet({ patientId, onClose }: ReportSheetProps) {
         <Text color="secondaryText">{t('report.description')}</Text>
       </Row>
       <Text variant="label">{t('report.range')}</Text>
-      <SegmentedControl options={options} value={range} onChange={handleRangeChange} />
+      <SegmentedControl options={listRangeOptions()} value={range} onChange={handleRangeChange} />
       <IconText icon="information-circle-outline">
         {t(range === 'all' ? 'report.withoutTable' : 'report.withTable')}
       </IconText>

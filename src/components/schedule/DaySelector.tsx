@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import type { SlotsByDate } from '../../hooks/schedule';
 import { formatDate } from '../../utils/dateFormat';
-import { getLocalDate, type LocalDate } from '../../utils/localTime';
+import { getLocalDate, isInCurrentYear, type LocalDate } from '../../utils/localTime';
 import { Button } from '../common/Button';
 import { DayStrip } from '../common/DayStrip';
 import { Row } from '../common/Row';
@@ -28,7 +28,6 @@ export function DaySelector(props: DaySelectorProps) {
   // DayStrip scrolls to the selected day only when it mounts.
   const [stripKey, setStripKey] = useState(0);
   const today = getLocalDate(now, timeZone);
-  const isThisYear = selectedDate.slice(0, 4) === today.slice(0, 4);
   const days = dates.map((date) => ({
     date,
     caption: slotsByDate ? formatDayCaption(slotsByDate[date] ?? [], now) : '–',
@@ -51,7 +50,10 @@ export function DaySelector(props: DaySelectorProps) {
       />
       <Row isSpread canWrap style={styles.titleRow}>
         <Text role="heading" variant="heading">
-          {formatDate(selectedDate, isThisYear ? 'long' : 'monthDayYear')}
+          {formatDate(
+            selectedDate,
+            isInCurrentYear(selectedDate, timeZone) ? 'long' : 'monthDayYear',
+          )}
         </Text>
         {selectedDate !== today && (
           <Button

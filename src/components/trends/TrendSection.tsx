@@ -4,11 +4,7 @@ import { StyleSheet } from 'react-native';
 import { DEFAULT_TREND_RANGE, useTrend } from '../../hooks/readings';
 import { useIsCurrentUser } from '../../hooks/session';
 import { useUploadStatus } from '../../hooks/uploadQueue';
-import {
-  trendRangeValues,
-  type ReadingKind,
-  type TrendRange,
-} from '../../services/schema.generated';
+import { type ReadingKind, type TrendRange } from '../../services/schema.generated';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
@@ -17,7 +13,8 @@ import { QueryContent } from '../common/QueryContent';
 import { Row } from '../common/Row';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Spinner } from '../common/Spinner';
-import { getKindOptions } from '../readings/kindOptions';
+import { listKindOptions } from '../readings/kindOptions';
+import { listRangeOptions } from './rangeOptions';
 import { TrendPanel } from './TrendPanel';
 import { TrendStatistics } from './TrendStatistics';
 
@@ -38,17 +35,13 @@ export function TrendSection({ patientId, kinds, defaultKind }: TrendSectionProp
   const query = useTrend(patientId, kind, range);
   const statistics = query.data?.statistics;
   const isAwaitingUpload = isOwner && waitingCount > 0;
-  const rangeOptions = trendRangeValues.map((value) => ({
-    value,
-    label: t(`trends.ranges.${value}`),
-  }));
 
   return (
     <>
       <Card>
         {kinds.length > 1 && (
           <Row canWrap role="radiogroup">
-            {getKindOptions(kinds).map(({ value, label }) => (
+            {listKindOptions(kinds).map(({ value, label }) => (
               <Chip
                 key={value}
                 role="radio"
@@ -59,7 +52,7 @@ export function TrendSection({ patientId, kinds, defaultKind }: TrendSectionProp
             ))}
           </Row>
         )}
-        <SegmentedControl options={rangeOptions} value={range} onChange={setRange} />
+        <SegmentedControl options={listRangeOptions()} value={range} onChange={setRange} />
         {isAwaitingUpload && !statistics && !query.isPending ? (
           <EmptyState icon="analytics-outline" title={t('trends.waitingHint')} />
         ) : (

@@ -7,12 +7,8 @@ import type {
 } from '../../services/schema.generated';
 import { formatDate, formatRelativeDate } from '../../utils/dateFormat';
 import { formatNumber } from '../../utils/numberFormat';
-import { formatValue, formatValueWithUnit } from '../../utils/readingFormat';
+import { formatReadingCount, formatValue, formatValueWithUnit } from '../../utils/readingFormat';
 import type { GlucoseUnits } from '../../utils/readingRules';
-
-export function formatReadingCount(count: number): string {
-  return t('trends.readingCount', { count, countText: formatNumber(count) });
-}
 
 export function formatBucketDates({ start_date, end_date }: TrendBucket): string {
   return start_date === end_date

@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
 import { getAppointmentPhase } from '../../utils/appointmentState';
 import { formatDate } from '../../utils/dateFormat';
-import { getLocalDate } from '../../utils/localTime';
+import { getLocalDate, isInCurrentYear } from '../../utils/localTime';
 import { Text } from '../common/Text';
 import type { VisitProps } from './visitProps';
 
 export function DateTile({ appointment, now }: VisitProps) {
   const date = getLocalDate(appointment.starts_at, appointment.time_zone);
-  const year = date.slice(0, 4);
   const isUpcoming = ['booked', 'in_progress'].includes(getAppointmentPhase(appointment, now));
   const captionColor = isUpcoming ? 'onPrimary' : 'secondaryText';
 
@@ -21,7 +20,7 @@ export function DateTile({ appointment, now }: VisitProps) {
         {formatDate(date, 'day')}
       </Text>
       <Text variant="caption" color={captionColor}>
-        {getLocalDate(now).startsWith(year) ? formatDate(date, 'weekday') : year}
+        {formatDate(date, isInCurrentYear(date) ? 'weekday' : 'year')}
       </Text>
     </View>
   );

@@ -1,8 +1,6 @@
 export const imports = {
   open: 'Import from another app',
   title: 'Import',
-  readingCount_one: '{{countText}} reading',
-  readingCount_other: '{{countText}} readings',
   rowCount_one: '{{countText}} row',
   rowCount_other: '{{countText}} rows',
   intro: {

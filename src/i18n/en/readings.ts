@@ -22,6 +22,8 @@ export const readings = {
     evening: 'Evening',
   },
   sources: { manual: 'Added manually', device: 'Synced from a meter', import: 'Imported' },
+  count_one: '{{countText}} reading',
+  count_other: '{{countText}} readings',
   pulse: 'Pulse {{pulse}}',
   localTime: '{{time}} (local time)',
   patientTime: '{{time}} (their time)',
@@ -108,8 +110,6 @@ export const trends = {
   extremes: 'Lowest {{min}} · highest {{max}}',
   summary:
     '{{kind}} chart, {{period}}. {{readings}}. Average {{mean}}, lowest {{min}}, highest {{max}}.',
-  readingCount_one: '1 reading',
-  readingCount_other: '{{countText}} readings',
   percent: '{{value}}%',
   normalShare: '{{share}} normal',
   flagCount: '{{flag}} {{countText}}',

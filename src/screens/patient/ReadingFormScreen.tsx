@@ -8,7 +8,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { getKindOptions } from '../../components/readings/kindOptions';
+import { listKindOptions } from '../../components/readings/kindOptions';
 import {
   createReading,
   createReadingFormSchema,
@@ -84,7 +84,7 @@ export function ReadingFormScreen({ navigation, route }: ScreenProps<'ReadingFor
     >
       {isNew && (
         <SegmentedControl
-          options={getKindOptions(readingKindValues)}
+          options={listKindOptions(readingKindValues)}
           value={kind}
           onChange={handleKindChange}
         />
