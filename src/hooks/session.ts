@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { requestLoginCode } from '../services/auth';
-import type { Credentials, User } from '../services/schema.generated';
+import type { Credentials, Role, User } from '../services/schema.generated';
 import { deleteAccount, restoreSession, signIn, signOut } from '../store/sessionThunks';
 import { showErrorToast } from '../utils/toast';
 import { useAppDispatch, useAppSelector } from './store';
@@ -16,6 +16,11 @@ export function useCurrentUser(): User {
     throw new Error('useCurrentUser was called without a session');
   }
   return user;
+}
+
+/** For the screens that follow profile setup, before which the role is null. */
+export function useCurrentRole(): Role {
+  return useCurrentUser().role ?? 'patient';
 }
 
 export function useIsCurrentUser(userId: string): boolean {

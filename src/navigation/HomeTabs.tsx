@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
 import { colors, fonts, spacing, TAB_BAR_HEIGHT } from '../constants/theme';
-import { useCurrentUser } from '../hooks/session';
+import { useCurrentRole } from '../hooks/session';
 import { AccountStack } from './stacks/AccountStack';
 import { DoctorsStack } from './stacks/DoctorsStack';
 import { HealthStack } from './stacks/HealthStack';
@@ -34,7 +34,7 @@ function createTabOptions(
 export function HomeTabs() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isDoctor = useCurrentUser().role === 'doctor';
+  const isDoctor = useCurrentRole() === 'doctor';
 
   return (
     <Tab.Navigator

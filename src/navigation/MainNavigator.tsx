@@ -2,7 +2,7 @@ import { UndoBars } from '../components/booking/UndoBars';
 import { NotificationEffects } from '../components/notifications/NotificationEffects';
 import { QueueUploader } from '../components/readings/QueueUploader';
 import { useAccountRefresh } from '../hooks/account';
-import { useCurrentUser } from '../hooks/session';
+import { useCurrentRole } from '../hooks/session';
 import { AddAbsenceScreen } from '../screens/doctor/AddAbsenceScreen';
 import { AddSlotsScreen } from '../screens/doctor/AddSlotsScreen';
 import { AvailabilityScreen } from '../screens/doctor/AvailabilityScreen';
@@ -30,7 +30,7 @@ import { Stack, STACK_OPTIONS } from './Stack';
 
 /** The tabs, and above them the screens that open from more than one tab. */
 export function MainNavigator() {
-  const isDoctor = useCurrentUser().role === 'doctor';
+  const isDoctor = useCurrentRole() === 'doctor';
   useAccountRefresh();
 
   return (

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppointments } from '../../hooks/appointments';
 import { useBookSlot } from '../../hooks/booking';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/session';
 import type { Appointment, Doctor, Slot } from '../../services/schema.generated';
 import { formatClinicDateTime } from '../../utils/dateFormat';
 import type { LocalDate } from '../../utils/localTime';
@@ -33,7 +33,7 @@ function mergeOwnSlots(freeSlots: Slot[], ownAppointments: Appointment[]): Slot[
 export function BookingCard({ doctor, slotsQuery, initialDate }: BookingCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPatient = useCurrentUser().role === 'patient';
+  const isPatient = useCurrentRole() === 'patient';
   const appointments = useAppointments('upcoming').data;
   const bookSlot = useBookSlot();
   const ownAppointments = useMemo(

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useAppointments } from '../../hooks/appointments';
 import { useNotificationPermission } from '../../hooks/notifications/permission';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/session';
 import { useAppSelector } from '../../hooks/store';
 import { useStoredUserValue } from '../../hooks/useStoredUserValue';
 import { NotificationPermissionCard } from './NotificationPermissionCard';
 import { TopOverlay } from './TopOverlay';
 
 function UpcomingAppointmentOffer({ onDismiss }: { onDismiss: () => void }) {
-  const purpose = useCurrentUser().role === 'doctor' ? 'bookings' : 'reminders';
+  const purpose = useCurrentRole() === 'doctor' ? 'bookings' : 'reminders';
   const { data: appointments = [], isFetchedAfterMount, refetch } = useAppointments('upcoming');
 
   // The cached list can still hold a booking that was just undone.

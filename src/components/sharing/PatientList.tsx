@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/session';
 import { useSharedPatients } from '../../hooks/sharing/patients';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../common/Button';
@@ -11,7 +11,7 @@ import { PatientCard } from './PatientCard';
 function NoPatients({ isSearching }: { isSearching: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const role = useCurrentUser().role ?? 'patient';
+  const role = useCurrentRole();
 
   if (isSearching) {
     return (

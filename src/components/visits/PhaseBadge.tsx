@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/session';
 import type { AppointmentPhase } from '../../utils/appointmentState';
 import { Badge } from '../common/Badge';
 
@@ -17,6 +17,6 @@ const PHASE_TONES: Record<AppointmentPhase, Tone> = {
 
 export function PhaseBadge({ phase }: { phase: AppointmentPhase }) {
   const { t } = useTranslation();
-  const role = useCurrentUser().role ?? 'patient';
+  const role = useCurrentRole();
   return <Badge label={t(`visits.phases.${role}.${phase}`)} tone={PHASE_TONES[phase]} />;
 }

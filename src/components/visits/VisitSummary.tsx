@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/session';
 import { getAppointmentPhase } from '../../utils/appointmentState';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
@@ -11,7 +11,7 @@ import type { VisitProps } from './visitProps';
 /** The date, time and status of an appointment, and its other participant. */
 export function VisitSummary({ appointment, now }: VisitProps) {
   const { doctor, patient } = appointment;
-  const isDoctor = useCurrentUser().role === 'doctor';
+  const isDoctor = useCurrentRole() === 'doctor';
   const details = isDoctor ? patient && formatPatientFacts(patient) : doctor?.clinic_name;
 
   return (

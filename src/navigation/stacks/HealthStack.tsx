@@ -1,10 +1,10 @@
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/session';
 import { PatientListScreen } from '../../screens/doctor/PatientListScreen';
 import { HealthScreen } from '../../screens/patient/HealthScreen';
 import { Stack, STACK_OPTIONS } from '../Stack';
 
 export function HealthStack() {
-  const isDoctor = useCurrentUser().role === 'doctor';
+  const isDoctor = useCurrentRole() === 'doctor';
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {isDoctor ? (

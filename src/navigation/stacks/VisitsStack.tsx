@@ -1,11 +1,11 @@
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/session';
 import { AllVisitsScreen } from '../../screens/doctor/AllVisitsScreen';
 import { ScheduleScreen } from '../../screens/doctor/ScheduleScreen';
 import { VisitsScreen } from '../../screens/patient/VisitsScreen';
 import { Stack, STACK_OPTIONS } from '../Stack';
 
 export function VisitsStack() {
-  const isDoctor = useCurrentUser().role === 'doctor';
+  const isDoctor = useCurrentRole() === 'doctor';
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {isDoctor && <Stack.Screen name="Schedule" component={ScheduleScreen} />}

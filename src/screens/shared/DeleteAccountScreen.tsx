@@ -12,7 +12,7 @@ import { SectionHeading } from '../../components/common/SectionHeading';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { useCurrentUser, useDeleteAccount } from '../../hooks/session';
+import { useCurrentRole, useCurrentUser, useDeleteAccount } from '../../hooks/session';
 import type { Role } from '../../services/schema.generated';
 
 const OUTCOME_ICONS = {
@@ -44,7 +44,7 @@ export function DeleteAccountScreen() {
   const user = useCurrentUser();
   const requestConfirmation = useConfirmation();
   const deletion = useDeleteAccount();
-  const role = user.role ?? 'patient';
+  const role = useCurrentRole();
 
   async function handleDelete() {
     const isConfirmed = await requestConfirmation({

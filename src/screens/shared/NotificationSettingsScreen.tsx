@@ -9,14 +9,14 @@ import { NotificationPermissionCard } from '../../components/notifications/Notif
 import { SettingSwitch } from '../../components/notifications/SettingSwitch';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useNotificationPermission } from '../../hooks/notifications/permission';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole, useCurrentUser } from '../../hooks/session';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const { openSystemSettings } = useAdapters();
   const permission = useNotificationPermission();
   const user = useCurrentUser();
-  const role = user.role === 'doctor' ? 'doctor' : 'patient';
+  const role = useCurrentRole();
 
   return (
     <Screen header={<StackHeader title={t('notifications.settings.title')} />}>

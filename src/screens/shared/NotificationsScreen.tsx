@@ -16,13 +16,13 @@ import {
   useUnreadCount,
 } from '../../hooks/notifications/inbox';
 import { useNotificationPermission } from '../../hooks/notifications/permission';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/session';
 import type { ScreenProps } from '../../navigation/types';
 import { showErrorToast } from '../../utils/toast';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { t } = useTranslation();
-  const isDoctor = useCurrentUser().role === 'doctor';
+  const isDoctor = useCurrentRole() === 'doctor';
   const permission = useNotificationPermission();
   const inboxQuery = useInbox();
   const unreadCount = useUnreadCount();

@@ -7,7 +7,7 @@ import { StaleDataBanner } from '../../components/common/StaleDataBanner';
 import { DoctorVisitDetail } from '../../components/visits/DoctorVisitDetail';
 import { PatientVisitDetail } from '../../components/visits/PatientVisitDetail';
 import { useAppointment } from '../../hooks/appointments';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/session';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -15,7 +15,7 @@ export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>) {
   const { t } = useTranslation();
   const now = useNow();
   const query = useAppointment(route.params.appointmentId);
-  const VisitDetail = useCurrentUser().role === 'doctor' ? DoctorVisitDetail : PatientVisitDetail;
+  const VisitDetail = useCurrentRole() === 'doctor' ? DoctorVisitDetail : PatientVisitDetail;
 
   return (
     <Screen header={<StackHeader title={t('visits.detailTitle')} />}>
