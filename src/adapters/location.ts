@@ -1,6 +1,6 @@
 import type { Coordinates } from '../utils/geography';
 
-export type PositionFailure = 'denied' | 'unavailable';
+type PositionFailure = 'denied' | 'unavailable';
 export type PositionResult = { position: Coordinates } | { failure: PositionFailure };
 
 export interface LocationProvider {

@@ -10,7 +10,7 @@ export interface Confirmation {
 }
 
 /** Opens a dialog and resolves to whether the user confirmed. */
-export type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
+type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
 
 export const ConfirmationContext = createContext<RequestConfirmation | undefined>(undefined);
 

@@ -7,7 +7,7 @@ import { FIRST_CURSOR, selectItems } from './pagination';
 import { scheduleKeys } from './schedule';
 import { SHARED_DATA_POLL_INTERVAL_MS } from './sharing/pollInterval';
 
-export type AppointmentPeriod = NonNullable<QueryParams<'get', '/appointments'>['period']>;
+type AppointmentPeriod = NonNullable<QueryParams<'get', '/appointments'>['period']>;
 
 export const appointmentKeys = {
   all: ['appointments'],

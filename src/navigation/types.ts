@@ -22,7 +22,7 @@ export type ScreenParams = {
   DoctorProfile: { doctorId: string; date?: LocalDate; distanceKm?: number };
   Health: undefined;
   /** Without `patientId`, these two show the signed-in user's own readings. */
-  ReadingHistory: { kind?: ReadingKind; patientId?: string } | undefined;
+  ReadingHistory: { patientId?: string } | undefined;
   ReadingDetail: { readingId: string; patientId?: string };
   /** Edits `reading`, or adds a reading of `kind`. */
   ReadingForm: { kind?: ReadingKind; reading?: Reading } | undefined;

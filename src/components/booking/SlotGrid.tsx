@@ -119,7 +119,7 @@ export function SlotGrid({
           <Text color="secondaryText" isCentered>
             {t('booking.noSlotsOnDay')}
           </Text>
-          {nextDate && (
+          {nextDate !== undefined && (
             <Button
               label={t('booking.showDay', { date: formatRelativeDate(nextDate, timeZone) })}
               variant="outlined"

@@ -16,7 +16,7 @@ export function ListGroup({ title, children }: ListGroupProps) {
 
   return (
     <View style={styles.group}>
-      {title && (
+      {title !== undefined && (
         <Text role="heading" variant="label" color="secondaryText">
           {title}
         </Text>

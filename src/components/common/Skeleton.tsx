@@ -4,14 +4,16 @@ import { colors, radius, spacing } from '../../constants/theme';
 import { Card } from './Card';
 import { Row } from './Row';
 
+const CARD_COUNT = 3;
+
 /** Placeholder cards for content that is loading. */
-export function Skeleton({ cardCount = 3 }: { cardCount?: number }) {
+export function Skeleton() {
   const { t } = useTranslation();
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
-      {Array.from({ length: cardCount }, (_, index) => (
-        <Card key={index} style={{ opacity: 1 - index / (cardCount + 1) }}>
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
+        <Card key={index} style={{ opacity: 1 - index / (CARD_COUNT + 1) }}>
           <Row gap="md">
             <View style={styles.tile} />
             <View style={styles.lines}>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { ColorName } from '../../constants/theme';
 import type { DoctorSummary } from '../../services/schema.generated';
 import { formatNumber } from '../../utils/numberFormat';
 import { Badge } from '../common/Badge';
@@ -7,7 +6,7 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 
-export function RatingLabel({ doctor, color }: { doctor: DoctorSummary; color?: ColorName }) {
+export function RatingLabel({ doctor }: { doctor: DoctorSummary }) {
   const { t } = useTranslation();
 
   if (doctor.rating_avg === null) {
@@ -22,10 +21,8 @@ export function RatingLabel({ doctor, color }: { doctor: DoctorSummary; color?: 
       aria-label={t('doctor.rating', { average, count: doctor.rating_count })}
     >
       <Icon name="star" size={15} color="star" />
-      <Text variant="label" color={color}>
-        {average}
-      </Text>
-      <Text variant="caption" color={color ?? 'secondaryText'}>
+      <Text variant="label">{average}</Text>
+      <Text variant="caption" color="secondaryText">
         ({formatNumber(doctor.rating_count)})
       </Text>
     </Row>

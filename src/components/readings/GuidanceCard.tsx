@@ -19,12 +19,10 @@ const RELATIVE_STEPS = {
 interface GuidanceCardProps {
   guidance: Guidance;
   isForRelative?: boolean;
-  /** Adds that relatives have not been alerted. */
-  isUnsent?: boolean;
   footnote?: string;
 }
 
-export function GuidanceCard({ guidance, isForRelative, isUnsent, footnote }: GuidanceCardProps) {
+export function GuidanceCard({ guidance, isForRelative, footnote }: GuidanceCardProps) {
   const { t } = useTranslation();
   const { units } = useCurrentUser();
   const steps = (isForRelative ? RELATIVE_STEPS : PATIENT_STEPS)[guidance];
@@ -35,7 +33,7 @@ export function GuidanceCard({ guidance, isForRelative, isUnsent, footnote }: Gu
       tone={guidance === 'very_high_bp' ? 'danger' : 'violet'}
       title={t(`guidance.${guidance}.${isForRelative ? 'relativeTitle' : 'title'}`)}
       steps={steps.map((step) => t(`guidance.steps.${step}`, { threshold }))}
-      footnote={isUnsent ? t('guidance.relativesNotTold') : footnote}
+      footnote={footnote}
     />
   );
 }

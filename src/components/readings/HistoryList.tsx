@@ -14,13 +14,12 @@ import { groupByDay, ReadingDay } from './ReadingDay';
 interface HistoryListProps {
   patientId: string;
   kinds: readonly ReadingKind[];
-  initialKind?: ReadingKind;
 }
 
-export function HistoryList({ patientId, kinds, initialKind }: HistoryListProps) {
+export function HistoryList({ patientId, kinds }: HistoryListProps) {
   const { t } = useTranslation();
   const isOwner = useIsCurrentUser(patientId);
-  const [chosenKind, setChosenKind] = useState(initialKind);
+  const [chosenKind, setChosenKind] = useState<ReadingKind>();
   const kind = kinds.find((candidate) => candidate === chosenKind);
   const { query, readings } = useReadingHistory(patientId, kind);
   const refreshReadings = useReadingsRefresh(patientId);

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useLatestReading } from '../../hooks/readings';
 import { useIsCurrentUser } from '../../hooks/session';
 import { useQueueEntries } from '../../hooks/uploadQueue';
@@ -8,12 +9,19 @@ import { GuidanceCard } from './GuidanceCard';
 
 /** Shows guidance for as long as `reading` is dangerous and current. */
 export function ReadingGuidance({ patientId, reading }: { patientId: string; reading: Reading }) {
+  const { t } = useTranslation();
   const isOwner = useIsCurrentUser(patientId);
   const isUnsent = useQueueEntries(patientId).has(reading.id);
   const guidance = getGuidance(reading, new Date(useNow()));
 
   return (
-    guidance && <GuidanceCard guidance={guidance} isForRelative={!isOwner} isUnsent={isUnsent} />
+    guidance && (
+      <GuidanceCard
+        guidance={guidance}
+        isForRelative={!isOwner}
+        footnote={isUnsent ? t('guidance.relativesNotTold') : undefined}
+      />
+    )
   );
 }
 

@@ -10,13 +10,13 @@ import type { ScreenProps } from '../../navigation/types';
 export function ReadingHistoryScreen({ route }: ScreenProps<'ReadingHistory'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { kind, patientId = user.id } = route.params ?? {};
+  const patientId = route.params?.patientId ?? user.id;
   const patientName = useSharedPatient(patientId).data?.name;
 
   return (
     <Screen header={<StackHeader title={t('readings.history.title')} subtitle={patientName} />}>
       <ReadingAccessGate patientId={patientId}>
-        {(kinds) => <HistoryList patientId={patientId} kinds={kinds} initialKind={kind} />}
+        {(kinds) => <HistoryList patientId={patientId} kinds={kinds} />}
       </ReadingAccessGate>
     </Screen>
   );
