@@ -19,7 +19,7 @@ async function openDoctorProfile(openApp, server) {
   return page;
 }
 
-test('one tap books a slot, and Visits lists the visit', async ({ openApp, server }) => {
+test('one tap books a slot, and Visits lists the appointment', async ({ openApp, server }) => {
   const page = await openDoctorProfile(openApp, server);
 
   await getFreeSlot(page).click();

@@ -15,7 +15,7 @@ async function openAppWithBooking(openApp, server, role) {
   return { ...booking, page };
 }
 
-test("a doctor's cancellation reaches the patient and opens the visit", async ({
+test("a doctor's cancellation reaches the patient and opens the appointment", async ({
   openApp,
   server,
 }) => {

@@ -70,7 +70,10 @@ test("a relative in another time zone sees the patient's date and time", async (
   await expect(getVisibleText(page, 'Sun, Jan 10, 7:30 AM (their time)')).toBeVisible();
 });
 
-test('sharing from a visit shows the averages on the schedule', async ({ openApp, server }) => {
+test('sharing from an appointment shows the averages on the schedule', async ({
+  openApp,
+  server,
+}) => {
   const { patient, doctor } = await createBooking(server, { starts_at: '2027-02-01T15:00-05:00' });
   await createReadings(server, patient, [
     { kind: 'bp', systolic: 140, diastolic: 90, measured_at: '2027-01-20T13:00:00.000Z' },

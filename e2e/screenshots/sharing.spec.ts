@@ -89,10 +89,10 @@ test('accepting a code and losing access', async ({ openApp, server }) => {
 test("a doctor's patients", async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.doctor);
   const averagesButton = page.getByRole('button', { name: '30-day average' }).first();
-  const visitButton = averagesButton.locator('..').getByRole('button').first();
-  await scrollToTop(visitButton);
+  const appointmentButton = averagesButton.locator('..').getByRole('button').first();
+  await scrollToTop(appointmentButton);
   await captureScreen(page, 'patients-schedule-averages');
-  await visitButton.click();
+  await appointmentButton.click();
   await captureScreen(page, 'patients-visit-averages');
   await pressButton(page, '30-day average');
   await captureScreen(page, 'patients-view');
@@ -117,7 +117,7 @@ test('a doctor without patients', async ({ openApp, server }) => {
   await captureScreen(page, 'account-delete-doctor');
 });
 
-test('sharing from a visit', async ({ openApp, server }) => {
+test('sharing from an appointment', async ({ openApp, server }) => {
   const page = await openApp((await createBooking(server)).patient);
   await openTab(page, 'Visits');
   await pressButton(page, 'Dr. Amara Okafor');

@@ -13,7 +13,7 @@ import { useSchedulingMutation } from './useSchedulingMutation';
 export function useCancelAsPatient(appointmentId: string) {
   return useSchedulingMutation({
     mutationFn: () => cancelAppointment(appointmentId),
-    getToast: () => ({ tone: 'success', title: t('visits.cancel.done') }),
+    getToast: () => ({ tone: 'success', title: t('appointments.cancel.done') }),
     onError: showErrorToast,
   });
 }
@@ -21,7 +21,7 @@ export function useCancelAsPatient(appointmentId: string) {
 export function useCancelAsDoctor(appointmentId: string) {
   return useSchedulingMutation({
     mutationFn: (reason: string) => cancelAppointment(appointmentId, reason),
-    getToast: () => ({ tone: 'success', title: t('visits.cancel.done') }),
+    getToast: () => ({ tone: 'success', title: t('appointments.cancel.done') }),
   });
 }
 
@@ -30,7 +30,7 @@ export function useRescheduleAppointment(appointmentId: string) {
     mutationFn: (slotId: string) => rescheduleAppointment(appointmentId, slotId),
     getToast: ({ starts_at, time_zone }) => ({
       tone: 'success',
-      title: t('visits.reschedule.done'),
+      title: t('appointments.reschedule.done'),
       message: formatClinicDateTime(starts_at, time_zone),
     }),
     onError: (error, slotId): void => showBookingError(error, () => mutation.mutate(slotId)),

@@ -70,7 +70,7 @@ export function useMeterPairing() {
 }
 
 /** `progress` is undefined until the meter is connected. */
-export function useMeterSync() {
+export function useDeviceSync() {
   const dispatch = useAppDispatch();
   const userId = useCurrentUser().id;
   const [progress, setProgress] = useState<SyncProgress>();
@@ -88,4 +88,4 @@ export function useMeterSync() {
   return { ...sync, progress };
 }
 
-export type MeterSync = ReturnType<typeof useMeterSync>;
+export type DeviceSync = ReturnType<typeof useDeviceSync>;

@@ -10,7 +10,7 @@ export function useSaveRating({ id, rating }: Appointment) {
   return useSchedulingMutation({
     mutationFn: (content: Omit<RatingInput, 'appointment_id'>) =>
       rating ? updateRating(rating.id, content) : createRating({ ...content, appointment_id: id }),
-    getToast: () => ({ tone: 'success', title: t('visits.rating.saved') }),
+    getToast: () => ({ tone: 'success', title: t('appointments.rating.saved') }),
   });
 }
 
@@ -18,12 +18,12 @@ export function useRatingRemoval() {
   const requestConfirmation = useConfirmation();
   const { mutate, isPending, isSuccess } = useSchedulingMutation({
     mutationFn: deleteRating,
-    getToast: () => ({ tone: 'success', title: t('visits.rating.remove.done') }),
+    getToast: () => ({ tone: 'success', title: t('appointments.rating.remove.done') }),
     onError: showErrorToast,
   });
 
   async function confirmRemoval(ratingId: string) {
-    const dialog = t('visits.rating.remove.dialog', { returnObjects: true });
+    const dialog = t('appointments.rating.remove.dialog', { returnObjects: true });
     if (await requestConfirmation({ ...dialog, isDestructive: true })) {
       mutate(ratingId);
     }

@@ -8,9 +8,9 @@ import { Icon } from '../components/common/Icon';
 import { colors, fonts, spacing, TAB_BAR_HEIGHT } from '../constants/theme';
 import { useCurrentRole } from '../hooks/session';
 import { AccountStack } from './stacks/AccountStack';
+import { AppointmentsStack } from './stacks/AppointmentsStack';
 import { DoctorsStack } from './stacks/DoctorsStack';
 import { HealthStack } from './stacks/HealthStack';
-import { VisitsStack } from './stacks/VisitsStack';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -38,7 +38,7 @@ export function HomeTabs() {
 
   return (
     <Tab.Navigator
-      initialRouteName={isDoctor ? 'VisitsTab' : 'DoctorsTab'}
+      initialRouteName={isDoctor ? 'AppointmentsTab' : 'DoctorsTab'}
       backBehavior="initialRoute"
       screenOptions={{
         headerShown: false,
@@ -59,9 +59,9 @@ export function HomeTabs() {
         options={createTabOptions(t('common.tabs.health'), 'heart')}
       />
       <Tab.Screen
-        name="VisitsTab"
-        component={VisitsStack}
-        options={createTabOptions(t('common.tabs.visits'), 'calendar-clear')}
+        name="AppointmentsTab"
+        component={AppointmentsStack}
+        options={createTabOptions(t('common.tabs.appointments'), 'calendar-clear')}
       />
       <Tab.Screen
         name="AccountTab"

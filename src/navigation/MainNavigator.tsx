@@ -11,12 +11,13 @@ import { DevicesScreen } from '../screens/patient/DevicesScreen';
 import { ImportScreen } from '../screens/patient/ImportScreen';
 import { InviteScreen } from '../screens/patient/InviteScreen';
 import { PatientFormScreen } from '../screens/patient/PatientFormScreen';
-import { RateVisitScreen } from '../screens/patient/RateVisitScreen';
+import { RateAppointmentScreen } from '../screens/patient/RateAppointmentScreen';
 import { ReadingFormScreen } from '../screens/patient/ReadingFormScreen';
 import { RescheduleScreen } from '../screens/patient/RescheduleScreen';
 import { SharedWithMeScreen } from '../screens/patient/SharedWithMeScreen';
 import { SharingScreen } from '../screens/patient/SharingScreen';
 import { AcceptInviteScreen } from '../screens/shared/AcceptInviteScreen';
+import { AppointmentDetailScreen } from '../screens/shared/AppointmentDetailScreen';
 import { DeleteAccountScreen } from '../screens/shared/DeleteAccountScreen';
 import { DoctorProfileScreen } from '../screens/shared/DoctorProfileScreen';
 import { NotificationSettingsScreen } from '../screens/shared/NotificationSettingsScreen';
@@ -24,7 +25,6 @@ import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
 import { ReadingDetailScreen } from '../screens/shared/ReadingDetailScreen';
 import { ReadingHistoryScreen } from '../screens/shared/ReadingHistoryScreen';
 import { SharedPatientScreen } from '../screens/shared/SharedPatientScreen';
-import { VisitDetailScreen } from '../screens/shared/VisitDetailScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack, STACK_OPTIONS } from './Stack';
 
@@ -42,9 +42,9 @@ export function MainNavigator() {
           name="EditProfile"
           component={isDoctor ? DoctorFormScreen : PatientFormScreen}
         />
-        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="AppointmentDetail" component={AppointmentDetailScreen} />
         <Stack.Screen name="Reschedule" component={RescheduleScreen} />
-        <Stack.Screen name="RateVisit" component={RateVisitScreen} />
+        <Stack.Screen name="RateAppointment" component={RateAppointmentScreen} />
         <Stack.Screen name="Availability" component={AvailabilityScreen} />
         <Stack.Screen name="AddSlots" component={AddSlotsScreen} />
         <Stack.Screen name="AddAbsence" component={AddAbsenceScreen} />

@@ -20,7 +20,7 @@ export function openPayloadScreen(payload: NotificationPayload): void {
     reading_id: readingId,
   } = payload;
   if (appointmentId !== undefined) {
-    navigationRef.navigate('VisitDetail', { appointmentId });
+    navigationRef.navigate('AppointmentDetail', { appointmentId });
   } else if (type === 'reading_alert' && readingId !== undefined) {
     navigationRef.navigate('ReadingDetail', { readingId, patientId });
   } else if (type === 'reading_summary') {

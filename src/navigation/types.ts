@@ -6,7 +6,7 @@ import type { LocalDate } from '../utils/localTime';
 export type TabParams = {
   DoctorsTab: undefined;
   HealthTab: undefined;
-  VisitsTab: undefined;
+  AppointmentsTab: undefined;
   AccountTab: undefined;
 };
 
@@ -34,11 +34,11 @@ export type ScreenParams = {
   SharedWithMe: undefined;
   SharedPatient: { patientId: string };
   PatientList: undefined;
-  Visits: undefined;
+  Appointments: undefined;
   Schedule: undefined;
-  VisitDetail: { appointmentId: string };
+  AppointmentDetail: { appointmentId: string };
   Reschedule: { appointmentId: string; doctorId: string };
-  RateVisit: { appointmentId: string };
+  RateAppointment: { appointmentId: string };
   Availability: undefined;
   AddSlots: { date?: LocalDate } | undefined;
   AddAbsence: { date?: LocalDate } | undefined;

@@ -32,11 +32,11 @@ function formatAppointmentNotification(
   return {
     title: t(`notifications.${type}.title`),
     message: t(`notifications.${type}.message`, {
-      name: name ?? t('visits.formerUser'),
+      name: name ?? t('appointments.formerUser'),
     }),
     highlight: formatClinicDateTime(starts_at, appointment.time_zone),
     details: listAppointmentDetails(notification),
-    actionLabel: t('notifications.viewVisit'),
+    actionLabel: t('notifications.viewAppointment'),
   };
 }
 

@@ -49,7 +49,7 @@ export function BookingCard({ doctor, slotsQuery, initialDate }: BookingCardProp
     if (!isPatient) {
       showToast({ tone: 'info', title: t('booking.patientsOnly') });
     } else if (slot.status === 'booked') {
-      navigation.navigate('Home', { screen: 'VisitsTab' }, { pop: true });
+      navigation.navigate('Home', { screen: 'AppointmentsTab' }, { pop: true });
     } else if (!bookSlot.isPending) {
       bookSlot.mutate(slot.id);
     }
@@ -72,7 +72,7 @@ export function BookingCard({ doctor, slotsQuery, initialDate }: BookingCardProp
           />
           {ownAppointments.map(({ id, starts_at, time_zone }) => (
             <IconText key={id} icon="checkmark-circle" color="success">
-              {t('booking.yourVisit', { time: formatClinicDateTime(starts_at, time_zone) })}
+              {t('booking.yourAppointment', { time: formatClinicDateTime(starts_at, time_zone) })}
             </IconText>
           ))}
         </>

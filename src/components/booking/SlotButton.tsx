@@ -22,7 +22,7 @@ export function SlotButton({ slot, timeZone, isPending, onPress }: SlotButtonPro
       {slot.status === 'booked' ? (
         <Button
           label={time}
-          accessibilityLabel={t('booking.yourVisitAt', { time })}
+          accessibilityLabel={t('booking.yourAppointmentAt', { time })}
           variant="success"
           isCompact
           onPress={onPress}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { PairedDevice } from '../../bluetooth/types';
-import type { MeterSync } from '../../hooks/bluetooth';
+import type { DeviceSync } from '../../hooks/bluetooth';
 import { useUnpairDevice } from '../../hooks/devices';
 import { useNow } from '../../hooks/useNow';
 import { formatAge } from '../../utils/readingFormat';
@@ -18,7 +18,7 @@ import { SyncResultView } from './SyncResultView';
 interface DeviceCardProps {
   device: PairedDevice;
   /** The latest sync, if it belongs to `device`. */
-  sync?: MeterSync;
+  sync?: DeviceSync;
   canSync: boolean;
   onSync: () => void;
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { PairedDevice } from '../../bluetooth/types';
-import type { MeterSync } from '../../hooks/bluetooth';
+import type { DeviceSync } from '../../hooks/bluetooth';
 import { SectionHeading } from '../common/SectionHeading';
 import { DeviceCard } from './DeviceCard';
 
 interface PairedDevicesProps {
   devices: PairedDevice[];
-  sync: MeterSync;
+  sync: DeviceSync;
   canSync: boolean;
   onSync: (device: PairedDevice) => void;
 }

@@ -42,7 +42,7 @@ export function DoctorSummaryCard({ doctor, distanceKm }: { doctor: Doctor; dist
         )}
         {doctor.fee !== null && (
           <Text variant="label">
-            {t('doctor.feePerVisit', { fee: formatMoney(doctor.fee, doctor.currency) })}
+            {t('doctor.feePerAppointment', { fee: formatMoney(doctor.fee, doctor.currency) })}
           </Text>
         )}
       </Row>

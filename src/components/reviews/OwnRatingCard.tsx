@@ -20,27 +20,30 @@ export function OwnRatingCard({ rating, now }: { rating: Rating; now: number }) 
 
   return (
     <Card>
-      <SectionHeading title={t('visits.rating.own')} trailing={<Stars value={rating.stars} />} />
+      <SectionHeading
+        title={t('appointments.rating.own')}
+        trailing={<Stars value={rating.stars} />}
+      />
       {rating.feedback !== null && <Text>{rating.feedback}</Text>}
       <IconText icon="information-circle-outline">
         {isEditable
-          ? t('visits.rating.editDeadline', { time: formatDateTime(rating.editable_until) })
-          : t('visits.rating.editExpired')}
+          ? t('appointments.rating.editDeadline', { time: formatDateTime(rating.editable_until) })
+          : t('appointments.rating.editExpired')}
       </IconText>
       <ButtonRow>
         {isEditable && (
           <Button
-            label={t('visits.rating.edit')}
+            label={t('appointments.rating.edit')}
             variant="tinted"
             isCompact
             isDisabled={isRemoving}
             onPress={() =>
-              navigation.navigate('RateVisit', { appointmentId: rating.appointment_id })
+              navigation.navigate('RateAppointment', { appointmentId: rating.appointment_id })
             }
           />
         )}
         <Button
-          label={t('visits.rating.remove.action')}
+          label={t('appointments.rating.remove.action')}
           variant="outlined"
           isCompact
           isLoading={isRemoving}

@@ -9,19 +9,19 @@ import { useCurrentUser } from '../../hooks/session';
 import type { Appointment } from '../../services/schema.generated';
 import { formatClinicDateTime } from '../../utils/dateFormat';
 import { formatNumber } from '../../utils/numberFormat';
+import { ParticipantRow } from '../appointments/ParticipantRow';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import { ParticipantRow } from '../visits/ParticipantRow';
 import { StarsField } from './StarsField';
 
 const MAX_FEEDBACK_LENGTH = 1000;
 
 const ratingFormSchema = object({
-  stars: number().defined().min(1, t('visits.rating.starsRequired')),
+  stars: number().defined().min(1, t('appointments.rating.starsRequired')),
   feedback: string().trim().defined(),
 });
 
@@ -47,14 +47,14 @@ export function RatingForm({ appointment, onRemove }: RatingFormProps) {
     if (rating) {
       navigation.goBack();
     } else {
-      navigation.navigate('Home', { screen: 'VisitsTab' }, { pop: true });
+      navigation.navigate('Home', { screen: 'AppointmentsTab' }, { pop: true });
     }
   }
 
   return (
     <FormScreen
-      title={t(rating ? 'visits.rating.edit' : 'visits.rating.action')}
-      submitLabel={t(rating ? 'visits.rating.saveChanges' : 'visits.rating.publish')}
+      title={t(rating ? 'appointments.rating.edit' : 'appointments.rating.action')}
+      submitLabel={t(rating ? 'appointments.rating.saveChanges' : 'appointments.rating.publish')}
       form={form}
       onSubmit={handleSubmit}
     >
@@ -65,21 +65,21 @@ export function RatingForm({ appointment, onRemove }: RatingFormProps) {
           details={formatClinicDateTime(starts_at, time_zone)}
         />
         <Divider />
-        <StarsField control={control} name="stars" label={t('visits.rating.prompt')} />
+        <StarsField control={control} name="stars" label={t('appointments.rating.prompt')} />
       </Card>
       <Banner
         tone="info"
         icon="eye-outline"
-        title={t('visits.rating.publicTitle', { name: authorName })}
-        message={t('visits.rating.publicMessage')}
+        title={t('appointments.rating.publicTitle', { name: authorName })}
+        message={t('appointments.rating.publicMessage')}
       />
       <Card>
         <TextField
           control={control}
           name="feedback"
-          label={t('visits.rating.feedback')}
-          placeholder={t('visits.rating.feedbackPlaceholder')}
-          hint={t('visits.rating.characterCount', {
+          label={t('appointments.rating.feedback')}
+          placeholder={t('appointments.rating.feedbackPlaceholder')}
+          hint={t('appointments.rating.characterCount', {
             length: formatNumber(feedback.length),
             maxLength: formatNumber(MAX_FEEDBACK_LENGTH),
           })}
@@ -90,7 +90,7 @@ export function RatingForm({ appointment, onRemove }: RatingFormProps) {
       </Card>
       {rating && (
         <Button
-          label={t('visits.rating.remove.action')}
+          label={t('appointments.rating.remove.action')}
           variant="dangerLink"
           onPress={() => onRemove(rating.id)}
         />

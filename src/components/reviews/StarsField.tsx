@@ -32,7 +32,7 @@ export function StarsField<Fields extends FieldValues, Output>({
             key={value}
             role="radio"
             aria-checked={value === stars}
-            aria-label={t('visits.rating.starCount', { count: value })}
+            aria-label={t('appointments.rating.starCount', { count: value })}
             onPress={() => field.onChange(value)}
             style={styles.star}
           >
@@ -46,7 +46,7 @@ export function StarsField<Fields extends FieldValues, Output>({
       </Row>
       {errorMessage === undefined ? (
         <Text variant="label" color="secondaryText">
-          {t('visits.rating.starDescriptions', { returnObjects: true })[stars]}
+          {t('appointments.rating.starDescriptions', { returnObjects: true })[stars]}
         </Text>
       ) : (
         <FieldError message={errorMessage} />

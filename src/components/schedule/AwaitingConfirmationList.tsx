@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Appointment } from '../../services/schema.generated';
 import { formatClinicDateTime } from '../../utils/dateFormat';
+import { OutcomeButtons } from '../appointments/OutcomeButtons';
+import { ParticipantRow } from '../appointments/ParticipantRow';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { OutcomeButtons } from '../visits/OutcomeButtons';
-import { ParticipantRow } from '../visits/ParticipantRow';
 
 const COLLAPSED_COUNT = 2;
 
@@ -30,7 +30,9 @@ export function AwaitingConfirmationList({ appointments }: { appointments: Appoi
       {visibleAppointments.map((appointment) => (
         <Card key={appointment.id}>
           <Touchable
-            onPress={() => navigation.navigate('VisitDetail', { appointmentId: appointment.id })}
+            onPress={() =>
+              navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })
+            }
           >
             <ParticipantRow
               participant={appointment.patient}

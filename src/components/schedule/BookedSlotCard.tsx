@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import type { ScheduleAppointment, Slot } from '../../services/schema.generated';
 import { getAppointmentPhase } from '../../utils/appointmentState';
+import { formatParticipantName, formatPatientFacts } from '../appointments/appointmentFormat';
+import { OutcomeButtons } from '../appointments/OutcomeButtons';
+import { PhaseBadge } from '../appointments/PhaseBadge';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { VisitAverages } from '../sharing/VisitAverages';
-import { OutcomeButtons } from '../visits/OutcomeButtons';
-import { PhaseBadge } from '../visits/PhaseBadge';
-import { formatParticipantName, formatPatientFacts } from '../visits/visitFormat';
+import { AppointmentAverages } from '../sharing/AppointmentAverages';
 
 interface BookedSlotCardProps {
   slot: Slot;
@@ -27,7 +27,7 @@ export function BookedSlotCard({ slot, appointment, now }: BookedSlotCardProps) 
   return (
     <Card style={[styles.card, isInProgress && styles.inProgress]}>
       <Touchable
-        onPress={() => navigation.navigate('VisitDetail', { appointmentId: id })}
+        onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: id })}
         style={styles.summary}
       >
         <Row gap="xs" isSpread canWrap>
@@ -42,7 +42,9 @@ export function BookedSlotCard({ slot, appointment, now }: BookedSlotCardProps) 
           <PhaseBadge phase={phase} />
         </Row>
       </Touchable>
-      {patient && sharing && <VisitAverages patientId={patient.id} averages={sharing.averages} />}
+      {patient && sharing && (
+        <AppointmentAverages patientId={patient.id} averages={sharing.averages} />
+      )}
       {isInProgress && <OutcomeButtons appointment={appointment} />}
     </Card>
   );

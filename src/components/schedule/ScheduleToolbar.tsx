@@ -43,11 +43,11 @@ export function ScheduleToolbar({ selectedDate, onPickDate }: ScheduleToolbarPro
             onPress={() => navigation.navigate('Availability')}
           />
           <Button
-            label={t('schedule.allVisits')}
+            label={t('schedule.allAppointments')}
             icon="list"
             variant="link"
             isCompact
-            onPress={() => navigation.navigate('Visits')}
+            onPress={() => navigation.navigate('Appointments')}
           />
         </Row>
       </Row>

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
 import { useToggleSlotBlock } from '../../hooks/scheduleMutations';
 import type { ScheduleSlot } from '../../services/schema.generated';
+import { formatDuration } from '../appointments/appointmentFormat';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { formatDuration } from '../visits/visitFormat';
 import { RemoveButton } from './RemoveButton';
 
 export function UnbookedSlotCard({ slot, timeLabel }: { slot: ScheduleSlot; timeLabel: string }) {

@@ -36,7 +36,7 @@ export function formatAbsenceDates({ start_date, end_date }: Absence, timeZone: 
 export function formatDayCaption(slots: ScheduleSlot[], now: number): string {
   const appointmentCount = slots.filter((slot) => slot.appointment !== null).length;
   if (appointmentCount > 0) {
-    return t('schedule.visitCount', { count: appointmentCount });
+    return t('schedule.appointmentCount', { count: appointmentCount });
   }
   if (slots.every((slot) => slot.status === 'blocked')) {
     return t('schedule.dayOff');

@@ -8,12 +8,12 @@ import { useChangeScope, useRevokeGrant } from '../../hooks/sharing/grants';
 import type { Grant } from '../../services/schema.generated';
 import { formatAge } from '../../utils/readingFormat';
 import { showErrorToast } from '../../utils/toast';
+import { ParticipantRow } from '../appointments/ParticipantRow';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconText } from '../common/IconText';
-import { ParticipantRow } from '../visits/ParticipantRow';
 import { ScopeSheet } from './ScopeSheet';
 import { formatScope } from './sharingFormat';
 

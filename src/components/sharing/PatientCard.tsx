@@ -6,6 +6,8 @@ import { useCurrentUser } from '../../hooks/session';
 import type { PatientOverview, Reading, ReadingKind } from '../../services/schema.generated';
 import { formatClinicDateTime } from '../../utils/dateFormat';
 import { formatAge, formatValue, formatValueWithUnit } from '../../utils/readingFormat';
+import { formatPatientFacts } from '../appointments/appointmentFormat';
+import { ParticipantRow } from '../appointments/ParticipantRow';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -14,8 +16,6 @@ import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { FlaggedValue } from '../readings/FlaggedValue';
 import { FLAG_APPEARANCE, KIND_ICONS } from '../readings/readingAppearance';
-import { ParticipantRow } from '../visits/ParticipantRow';
-import { formatPatientFacts } from '../visits/visitFormat';
 
 interface PatientCardProps {
   patient: PatientOverview;
@@ -78,7 +78,9 @@ export function PatientCard({ patient, now }: PatientCardProps) {
         ))}
         {patient.upcoming_appointments.map(({ id, starts_at, time_zone }) => (
           <IconText key={id} icon="calendar-clear-outline" color="link">
-            {t('sharing.patients.visit', { time: formatClinicDateTime(starts_at, time_zone) })}
+            {t('sharing.patients.appointment', {
+              time: formatClinicDateTime(starts_at, time_zone),
+            })}
           </IconText>
         ))}
       </View>

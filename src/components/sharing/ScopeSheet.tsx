@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Grant, Scope } from '../../services/schema.generated';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { ParticipantRow } from '../appointments/ParticipantRow';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { FieldError } from '../forms/FieldError';
-import { ParticipantRow } from '../visits/ParticipantRow';
 import { ScopeOptions } from './ScopeOptions';
 
 interface ScopeSheetProps {

@@ -4,13 +4,13 @@ import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { useNewReadingPolling, useStopFollowing } from '../../hooks/sharing/patients';
 import type { SharedPatient } from '../../services/schema.generated';
 import { formatClinicDateTime } from '../../utils/dateFormat';
+import { formatPatientFacts } from '../appointments/appointmentFormat';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { HealthOverview } from '../readings/HealthOverview';
-import { formatPatientFacts } from '../visits/visitFormat';
 
 function AccessSummary({ patient }: { patient: SharedPatient }) {
   const { scope, conditions, upcoming_appointments: appointments } = patient;
@@ -32,8 +32,8 @@ function AccessSummary({ patient }: { patient: SharedPatient }) {
               key={id}
               icon="calendar-clear-outline"
               title={formatClinicDateTime(starts_at, time_zone)}
-              subtitle={t('sharing.view.upcomingVisit')}
-              onPress={() => navigation.navigate('VisitDetail', { appointmentId: id })}
+              subtitle={t('sharing.view.upcomingAppointment')}
+              onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: id })}
             />
           ))}
         </ListGroup>

@@ -5,7 +5,7 @@ import { buildAppointment } from '../../../test/factories/scheduling';
 import { renderWithNotifications } from '../../../test/notificationActions';
 import { navigationRef } from '../../navigation/navigationRef';
 
-const VISIT_ROUTE = { name: 'VisitDetail', params: { appointmentId: 'appointment-1' } };
+const APPOINTMENT_ROUTE = { name: 'AppointmentDetail', params: { appointmentId: 'appointment-1' } };
 const READING_ROUTE = {
   name: 'ReadingDetail',
   params: { readingId: 'reading-1', patientId: 'patient-2' },
@@ -20,7 +20,7 @@ function renderWithAppointment(options = {}) {
 }
 
 it.each([
-  ['appointment_cancelled', { appointment_id: 'appointment-1' }, VISIT_ROUTE],
+  ['appointment_cancelled', { appointment_id: 'appointment-1' }, APPOINTMENT_ROUTE],
   ['reading_alert', READING_IDS, READING_ROUTE],
   ['reading_summary', READING_IDS, { name: 'ReadingHistory', params: { patientId: 'patient-2' } }],
   ['invite_accepted', {}, { name: 'Sharing' }],
@@ -36,7 +36,7 @@ it.each([
 it('opens the screen of the tap that launched the app, above the tabs', async () => {
   await renderWithAppointment({ phone: { launchPayload: { appointment_id: 'appointment-1' } } });
 
-  expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'Home' }, VISIT_ROUTE]);
+  expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'Home' }, APPOINTMENT_ROUTE]);
 });
 
 it.each([

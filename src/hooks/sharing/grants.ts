@@ -56,6 +56,6 @@ export function useRevokeGrant({ id, grantee_name: name }: Grant) {
 export function useShareWithDoctor(appointmentId: string, doctorName: string) {
   return useGrantMutation(
     (scope: Scope) => shareWithDoctor(appointmentId, scope),
-    t('sharing.visit.done', { name: doctorName }),
+    t('sharing.appointment.done', { name: doctorName }),
   );
 }

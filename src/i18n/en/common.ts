@@ -1,5 +1,5 @@
 export const common = {
-  tabs: { doctors: 'Doctors', health: 'Health', visits: 'Visits', account: 'Account' },
+  tabs: { doctors: 'Doctors', health: 'Health', appointments: 'Visits', account: 'Account' },
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose…',

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { appointments } from './appointments';
 import { auth } from './auth';
 import { booking } from './booking';
 import { common } from './common';
@@ -14,10 +15,10 @@ import { schedule } from './schedule';
 import { place, search } from './search';
 import { sharing } from './sharing';
 import { specialties } from './specialties';
-import { visits } from './visits';
 
 export const en = {
   account,
+  appointments,
   auth,
   booking,
   common,
@@ -36,5 +37,4 @@ export const en = {
   sharing,
   specialties,
   trends,
-  visits,
 };

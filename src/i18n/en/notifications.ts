@@ -8,7 +8,7 @@ export const notifications = {
   unreadCount_other: '{{count}} unread',
   markAllRead: 'Mark all as read',
   seeAll: 'See all {{total}}',
-  viewVisit: 'View visit',
+  viewAppointment: 'View visit',
   viewReading: 'View reading',
   viewReadings: 'View readings',
   viewSharing: 'View sharing',
@@ -82,7 +82,7 @@ export const notifications = {
   },
   settings: {
     title: 'Notification settings',
-    visits: 'Visits',
+    appointments: 'Visits',
     family: 'Family who share with you',
     phone: 'This phone',
     system: 'Sounds and lock screen',

@@ -2,9 +2,9 @@ export const schedule = {
   title: 'Schedule',
   goToDate: 'Go to a day',
   hours: 'Hours',
-  allVisits: 'All visits',
-  visitCount_one: '{{count}} visit',
-  visitCount_other: '{{count}} visits',
+  allAppointments: 'All visits',
+  appointmentCount_one: '{{count}} visit',
+  appointmentCount_other: '{{count}} visits',
   dayOff: 'Off',
   awaitingConfirmation: 'Waiting for you to confirm',
   noFreeSlots: {

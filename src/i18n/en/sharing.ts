@@ -93,7 +93,7 @@ export const sharing = {
     },
     weekAverage: '7-day average {{value}}',
     alert: '{{flag}}: {{value}} · {{age}}',
-    visit: 'Visit: {{time}}',
+    appointment: 'Visit: {{time}}',
   },
   view: {
     open: 'View readings',
@@ -102,14 +102,14 @@ export const sharing = {
       bp: 'Shared with you: blood pressure, read-only',
       both: 'Shared with you: all readings, read-only',
     },
-    upcomingVisit: 'Upcoming visit with you',
+    upcomingAppointment: 'Upcoming visit with you',
     emptyMessage: 'When {{name}} adds one, it shows up here.',
     stop: 'Stop following',
     stopTitle: 'Stop following {{name}}?',
     stopMessage: 'You won’t see their readings or alerts until they share with you again.',
     stopped: 'You no longer follow {{name}}',
   },
-  visit: {
+  appointment: {
     offer: 'Show how you’re doing at home',
     share: 'Share readings with this doctor',
     confirm: 'Start sharing',

@@ -115,7 +115,7 @@ export function AddSlotsScreen({ route, navigation }: ScreenProps<'AddSlots'>) {
           label={t('schedule.addSlots.duration')}
           options={DURATIONS_MINUTES.map((minutes) => ({
             value: minutes,
-            label: t('visits.minutes', { minutes }),
+            label: t('appointments.minutes', { minutes }),
           }))}
         />
       </Card>

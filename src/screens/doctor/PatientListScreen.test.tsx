@@ -6,7 +6,7 @@ import { buildAppointment } from '../../../test/factories/scheduling';
 import { buildSharedPatient } from '../../../test/factories/sharing';
 import { renderHealth } from '../../../test/readingActions';
 
-it("shows a patient's recent low, average and upcoming visit", async () => {
+it("shows a patient's recent low, average and upcoming appointment", async () => {
   const patient = buildSharedPatient({
     latest_readings: { glucose: buildReading(), bp: null },
     averages: { glucose: buildReading({ glucose_mgdl: 121 }), bp: null },

@@ -12,7 +12,7 @@ import { DeviceChooser } from '../../components/devices/DeviceChooser';
 import { NearbyMeters } from '../../components/devices/NearbyMeters';
 import { PairedDevices } from '../../components/devices/PairedDevices';
 import { SyncGuidance } from '../../components/devices/SyncGuidance';
-import { useBluetoothState, useMeterSync } from '../../hooks/bluetooth';
+import { useBluetoothState, useDeviceSync } from '../../hooks/bluetooth';
 import { usePairedDevices } from '../../hooks/devices';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -20,7 +20,7 @@ export function DevicesScreen({ navigation, route }: ScreenProps<'Devices'>) {
   const { t } = useTranslation();
   const bluetoothState = useBluetoothState();
   const { query, devices } = usePairedDevices();
-  const sync = useMeterSync();
+  const sync = useDeviceSync();
   const [isScanRequested, setIsScanRequested] = useState(false);
   const canConnect = bluetoothState === 'on' && !sync.isPending;
   const header = <StackHeader title={t('devices.title')} />;

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppointmentSummary } from '../../components/appointments/AppointmentSummary';
 import { SlotGrid } from '../../components/booking/SlotGrid';
 import { SlotsCard } from '../../components/booking/SlotsCard';
 import { Card } from '../../components/common/Card';
@@ -9,7 +10,6 @@ import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StackHeader } from '../../components/common/StackHeader';
 import { StaleDataBanner } from '../../components/common/StaleDataBanner';
-import { VisitSummary } from '../../components/visits/VisitSummary';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { useRescheduleAppointment } from '../../hooks/appointmentMutations';
 import { useAppointment } from '../../hooks/appointments';
@@ -46,13 +46,13 @@ export function RescheduleScreen({ route, navigation }: ScreenProps<'Reschedule'
       return;
     }
     const isConfirmed = await requestConfirmation({
-      title: t('visits.reschedule.title'),
-      message: t('visits.reschedule.message', {
+      title: t('appointments.reschedule.title'),
+      message: t('appointments.reschedule.message', {
         oldTime: formatClinicDateTime(starts_at, time_zone),
         newTime: formatClinicDateTime(slot.starts_at, time_zone),
       }),
-      confirmLabel: t('visits.reschedule.confirm'),
-      cancelLabel: t('visits.reschedule.keep'),
+      confirmLabel: t('appointments.reschedule.confirm'),
+      cancelLabel: t('appointments.reschedule.keep'),
     });
     if (isConfirmed) {
       rescheduling.mutate(slot.id);
@@ -67,19 +67,19 @@ export function RescheduleScreen({ route, navigation }: ScreenProps<'Reschedule'
         <EmptyState
           icon="time-outline"
           tone="warning"
-          title={t('visits.reschedule.closed.title')}
-          message={t('visits.reschedule.closed.message')}
+          title={t('appointments.reschedule.closed.title')}
+          message={t('appointments.reschedule.closed.message')}
         />
       );
     }
     return (
       <>
         <Card>
-          <VisitSummary appointment={appointment} now={now} />
+          <AppointmentSummary appointment={appointment} now={now} />
         </Card>
         <SlotsCard
-          title={t('visits.reschedule.choose')}
-          hint={t('visits.reschedule.hint')}
+          title={t('appointments.reschedule.choose')}
+          hint={t('appointments.reschedule.hint')}
           slotsQuery={slotsQuery}
         >
           {(slots) => (
@@ -97,7 +97,7 @@ export function RescheduleScreen({ route, navigation }: ScreenProps<'Reschedule'
   }
 
   return (
-    <Screen header={<StackHeader title={t('visits.reschedule.action')} />}>
+    <Screen header={<StackHeader title={t('appointments.reschedule.action')} />}>
       <ScrollContent onRefresh={refetchAll}>
         <StaleDataBanner query={slotsQuery} />
         <QueryContent query={{ ...appointmentQuery, refetch: refetchAll }}>

@@ -32,7 +32,7 @@ export function NotificationSettingsScreen() {
             }
           />
         )}
-        <ListGroup title={t('notifications.settings.visits')}>
+        <ListGroup title={t('notifications.settings.appointments')}>
           {role === 'doctor' ? (
             <SettingSwitch setting="notify_bookings" icon="calendar-outline" />
           ) : (

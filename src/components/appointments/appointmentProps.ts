@@ -1,0 +1,7 @@
+import type { Appointment } from '../../services/schema.generated';
+
+export interface AppointmentProps {
+  appointment: Appointment;
+  /** The screen's `useNow()`. */
+  now: number;
+}
