@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
 import { colors, fonts, spacing, TAB_BAR_HEIGHT } from '../constants/theme';
-import { useCurrentRole } from '../hooks/session';
+import { useCurrentRole } from '../hooks/account/session';
 import { AccountStack } from './stacks/AccountStack';
 import { AppointmentsStack } from './stacks/AppointmentsStack';
 import { DoctorsStack } from './stacks/DoctorsStack';

@@ -1,8 +1,8 @@
 import { UndoBars } from '../components/booking/UndoBars';
 import { NotificationEffects } from '../components/notifications/NotificationEffects';
 import { QueueUploader } from '../components/readings/QueueUploader';
-import { useAccountRefresh } from '../hooks/account';
-import { useCurrentRole } from '../hooks/session';
+import { useAccountRefresh } from '../hooks/account/profile';
+import { useCurrentRole } from '../hooks/account/session';
 import { AddAbsenceScreen } from '../screens/doctor/AddAbsenceScreen';
 import { AddSlotsScreen } from '../screens/doctor/AddSlotsScreen';
 import { AvailabilityScreen } from '../screens/doctor/AvailabilityScreen';

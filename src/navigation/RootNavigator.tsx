@@ -1,7 +1,7 @@
 import { ConfirmationProvider } from '../components/common/ConfirmationProvider';
+import { useLoginLink } from '../hooks/account/loginLink';
+import { useOptionalUser } from '../hooks/account/session';
 import { useSignedOutCleanup } from '../hooks/notifications/localReminders';
-import { useOptionalUser } from '../hooks/session';
-import { useLoginLink } from '../hooks/useLoginLink';
 import { LoginLinkScreen } from '../screens/auth/LoginLinkScreen';
 import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { getPhotoUri } from '../../hooks/doctors';
+import { getPhotoUri } from '../../hooks/doctors/queries';
 import type { User } from '../../services/schema.generated';
 import { Avatar } from '../common/Avatar';
 import { HeaderPanel } from '../common/HeaderPanel';

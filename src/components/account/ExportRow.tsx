@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useUploadStatus } from '../../hooks/uploadQueue';
-import { useReadingExport } from '../../hooks/useReadingExport';
+import { useReadingExport } from '../../hooks/readings/export';
+import { useUploadStatus } from '../../hooks/readings/uploadQueue';
 import { formatNumber } from '../../utils/numberFormat';
 import { ListRow } from '../common/ListRow';
 import { Spinner } from '../common/Spinner';

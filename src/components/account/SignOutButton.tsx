@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { useSignOut } from '../../hooks/session';
-import { useUploadStatus } from '../../hooks/uploadQueue';
+import { useSignOut } from '../../hooks/account/session';
+import { useUploadStatus } from '../../hooks/readings/uploadQueue';
 import { Button } from '../common/Button';
 
 export function SignOutButton() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useUpdateAccount } from '../../hooks/account';
-import { useCurrentUser } from '../../hooks/session';
+import { useUpdateAccount } from '../../hooks/account/profile';
+import { useCurrentUser } from '../../hooks/account/session';
 import { unitsValues } from '../../services/schema.generated';
 import { showErrorToast } from '../../utils/toast';
 import { Icon } from '../common/Icon';

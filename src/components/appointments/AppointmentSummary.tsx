@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useCurrentRole } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/account/session';
 import { getAppointmentPhase } from '../../utils/appointmentState';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { useCancelAsPatient } from '../../hooks/appointmentMutations';
+import { useCancelAsPatient } from '../../hooks/appointments/mutations';
 import { hasStarted, isBeforeDeadline } from '../../utils/appointmentState';
 import { formatClinicDateTime } from '../../utils/dateFormat';
 import { Button } from '../common/Button';

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
-import { useCancelAsDoctor } from '../../hooks/appointmentMutations';
+import { useCancelAsDoctor } from '../../hooks/appointments/mutations';
 import type { Appointment } from '../../services/schema.generated';
 import { formatClinicDateTime } from '../../utils/dateFormat';
 import { getErrorMessage } from '../../utils/errorMessage';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { useMarkCompleted, useMarkNoShow } from '../../hooks/appointmentMutations';
+import { useMarkCompleted, useMarkNoShow } from '../../hooks/appointments/mutations';
 import type { ScheduleAppointment } from '../../services/schema.generated';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';

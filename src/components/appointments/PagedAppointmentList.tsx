@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppointments } from '../../hooks/appointments';
-import { useNow } from '../../hooks/useNow';
+import { useAppointments } from '../../hooks/appointments/queries';
+import { useNow } from '../../hooks/common/useNow';
 import { PagedList } from '../common/PagedList';
 import { Text } from '../common/Text';
 import type { AppointmentProps } from './appointmentProps';

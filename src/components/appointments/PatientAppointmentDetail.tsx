@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { getPhotoUri } from '../../hooks/doctors';
+import { getPhotoUri } from '../../hooks/doctors/queries';
 import type { DoctorSummary } from '../../services/schema.generated';
 import { formatMoney } from '../../utils/numberFormat';
 import { Card } from '../common/Card';

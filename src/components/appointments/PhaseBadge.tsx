@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
-import { useCurrentRole } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/account/session';
 import type { AppointmentPhase } from '../../utils/appointmentState';
 import { Badge } from '../common/Badge';
 

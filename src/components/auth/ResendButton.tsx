@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCountdown } from '../../hooks/useCountdown';
+import { useCountdown } from '../../hooks/common/useCountdown';
 import { Button, type ButtonProps } from '../common/Button';
 import { Text } from '../common/Text';
 

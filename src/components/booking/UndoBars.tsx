@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, TAB_BAR_HEIGHT } from '../../constants/theme';
-import { useAppSelector } from '../../hooks/store';
+import { useAppSelector } from '../../hooks/common/store';
 import { UndoBar } from './UndoBar';
 
 /** Lies above the navigator, so that Undo stays available on every screen. */

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useScrollProps } from '../../hooks/common/useScrollProps';
 import { Button } from './Button';
 import { QueryContent } from './QueryContent';
 import { Spinner } from './Spinner';
 import { StaleDataBanner } from './StaleDataBanner';
-import { useScrollProps } from './useScrollProps';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;

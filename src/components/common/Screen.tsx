@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
 
 interface ScreenProps {
   header?: ReactNode;

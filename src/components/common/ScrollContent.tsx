@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { useScrollProps } from './useScrollProps';
+import { useScrollProps } from '../../hooks/common/useScrollProps';
 
 interface ScrollContentProps {
   /** Enables pull to refresh. */

@@ -12,7 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../constants/theme';
-import { useSlideIn } from '../../hooks/useSlideIn';
+import { useSlideIn } from '../../hooks/common/useSlideIn';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';

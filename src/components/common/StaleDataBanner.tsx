@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { getFailureCode } from '../../services/ApiError';
 import { Banner } from './Banner';
 

@@ -6,7 +6,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren } from 'react';
-import { useSessionRestore } from '../../hooks/session';
+import { useSessionRestore } from '../../hooks/account/session';
 
 const FONT_ASSETS = {
   Inter_400Regular,

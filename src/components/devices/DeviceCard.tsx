@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { PairedDevice } from '../../bluetooth/types';
-import type { DeviceSync } from '../../hooks/bluetooth';
-import { useUnpairDevice } from '../../hooks/devices';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
+import type { DeviceSync } from '../../hooks/devices/bluetooth';
+import { useUnpairDevice } from '../../hooks/devices/pairedDevices';
 import { formatAge } from '../../utils/readingFormat';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { getErrorCode } from '../../adapters/bluetooth';
 import type { PairedDevice } from '../../bluetooth/types';
 import { colors } from '../../constants/theme';
-import { useMeterScan } from '../../hooks/bluetooth';
+import { useMeterScan } from '../../hooks/devices/bluetooth';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Row } from '../common/Row';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { PairedDevice } from '../../bluetooth/types';
-import type { DeviceSync } from '../../hooks/bluetooth';
+import type { DeviceSync } from '../../hooks/devices/bluetooth';
 import { SectionHeading } from '../common/SectionHeading';
 import { DeviceCard } from './DeviceCard';
 

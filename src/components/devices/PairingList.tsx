@@ -1,8 +1,8 @@
 import { getErrorCode } from '../../adapters/bluetooth';
 import { findSameDevice } from '../../bluetooth/pairMeter';
 import type { DiscoveredMeter, PairedDevice } from '../../bluetooth/types';
-import { useMeterPairing } from '../../hooks/bluetooth';
-import { useEnqueueOperation } from '../../hooks/uploadQueue';
+import { useMeterPairing } from '../../hooks/devices/bluetooth';
+import { useEnqueueOperation } from '../../hooks/readings/uploadQueue';
 import { NearbyMeterCard } from './NearbyMeterCard';
 import { UnsupportedMeterSheet } from './UnsupportedMeterSheet';
 import { UserNumberSheet } from './UserNumberSheet';

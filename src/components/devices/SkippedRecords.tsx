@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SyncSummary } from '../../bluetooth/types';
 import { colors, radius, spacing } from '../../constants/theme';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { formatSkippedRecords } from './deviceFormat';

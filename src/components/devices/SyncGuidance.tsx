@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { OffScaleResult, SyncSummary } from '../../bluetooth/types';
-import { useLatestReading } from '../../hooks/readings';
-import { useCurrentUser } from '../../hooks/session';
-import { useNow } from '../../hooks/useNow';
+import { useCurrentUser } from '../../hooks/account/session';
+import { useNow } from '../../hooks/common/useNow';
+import { useLatestReading } from '../../hooks/readings/queries';
 import { isCurrentReading } from '../../utils/readingRules';
 import { GuidanceCard } from '../readings/GuidanceCard';
 import { GuidanceSteps } from '../readings/GuidanceSteps';

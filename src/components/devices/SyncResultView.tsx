@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { SyncResult } from '../../bluetooth/types';
-import { useReadings } from '../../hooks/readings';
-import { useCurrentUser } from '../../hooks/session';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCurrentUser } from '../../hooks/account/session';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useReadings } from '../../hooks/readings/queries';
 import { formatNumber } from '../../utils/numberFormat';
 import { Banner } from '../common/Banner';
 import { ReadingRow } from '../readings/ReadingRow';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { getPhotoUri } from '../../hooks/doctors';
+import { getPhotoUri } from '../../hooks/doctors/queries';
 import type { Doctor } from '../../services/schema.generated';
 import { formatMoney } from '../../utils/numberFormat';
 import { Avatar } from '../common/Avatar';

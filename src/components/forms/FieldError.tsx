@@ -1,4 +1,4 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { createSubmitHandler, useDiscardPrompt } from '../../hooks/forms';
+import { createSubmitHandler, useDiscardPrompt } from '../../hooks/common/forms';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';

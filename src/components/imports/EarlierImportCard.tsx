@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUndoImport } from '../../hooks/imports';
+import { useUndoImport } from '../../hooks/imports/fileImport';
 import type { Import } from '../../services/schema.generated';
 import { formatDateTime } from '../../utils/dateFormat';
 import { formatImportDates } from '../../utils/importFormat';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFileImport, type ImportAnswers, type ImportFile } from '../../hooks/imports';
+import { useFileImport, type ImportAnswers, type ImportFile } from '../../hooks/imports/fileImport';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatReadingCount } from '../../utils/readingFormat';
 import { Banner } from '../common/Banner';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import type { ImportResult } from '../../services/schema.generated';
 import { formatNumber } from '../../utils/numberFormat';
 import { formatReadingCount } from '../../utils/readingFormat';

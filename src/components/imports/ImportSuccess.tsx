@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useUndoImport } from '../../hooks/imports';
+import { useUndoImport } from '../../hooks/imports/fileImport';
 import type { ImportResult } from '../../services/schema.generated';
 import { formatReadingCount } from '../../utils/readingFormat';
 import { Button } from '../common/Button';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ImportAnswers } from '../../hooks/imports';
+import type { ImportAnswers } from '../../hooks/imports/fileImport';
 import { getFailureCode } from '../../services/ApiError';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { Button } from '../common/Button';

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../../hooks/account/session';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useOpenNotification } from '../../hooks/notifications/inbox';
 import type { Notice } from '../../hooks/notifications/notices';
-import { useCurrentUser } from '../../hooks/session';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { navigationRef } from '../../navigation/navigationRef';
 import { formatNotification } from '../../utils/notificationFormat';
 import { Button } from '../common/Button';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
-import { useCurrentUser } from '../../hooks/session';
-import { useNow } from '../../hooks/useNow';
+import { useCurrentUser } from '../../hooks/account/session';
+import { useNow } from '../../hooks/common/useNow';
 import type { Notification } from '../../services/schema.generated';
 import { formatNotification } from '../../utils/notificationFormat';
 import { formatAge } from '../../utils/readingFormat';

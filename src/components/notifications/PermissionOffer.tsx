@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useAppointments } from '../../hooks/appointments';
+import { useCurrentRole } from '../../hooks/account/session';
+import { useAppointments } from '../../hooks/appointments/queries';
+import { useAppSelector } from '../../hooks/common/store';
+import { useStoredUserValue } from '../../hooks/common/useStoredUserValue';
 import { useNotificationPermission } from '../../hooks/notifications/permission';
-import { useCurrentRole } from '../../hooks/session';
-import { useAppSelector } from '../../hooks/store';
-import { useStoredUserValue } from '../../hooks/useStoredUserValue';
 import { NotificationPermissionCard } from './NotificationPermissionCard';
 import { TopOverlay } from './TopOverlay';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { useUpdateAccount } from '../../hooks/account';
-import { useCurrentUser } from '../../hooks/session';
+import { useUpdateAccount } from '../../hooks/account/profile';
+import { useCurrentUser } from '../../hooks/account/session';
 import type { User } from '../../services/schema.generated';
 import { showErrorToast } from '../../utils/toast';
 import type { IconName } from '../common/Icon';

@@ -2,7 +2,7 @@ import { type PropsWithChildren } from 'react';
 import { Animated, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, spacing } from '../../constants/theme';
-import { useSlideIn } from '../../hooks/useSlideIn';
+import { useSlideIn } from '../../hooks/common/useSlideIn';
 
 /** Less than half of MIN_TOUCH_SIZE, so that a button does not slide out from under a press. */
 const SLIDE_DISTANCE = 16;

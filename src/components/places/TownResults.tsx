@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTownSearch } from '../../hooks/towns';
+import { useTownSearch } from '../../hooks/places/towns';
 import type { Town } from '../../services/schema.generated';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useTimeZoneAt } from '../../hooks/towns';
+import { useTimeZoneAt } from '../../hooks/places/towns';
 import { formatTimeZone } from '../../utils/dateFormat';
 import type { Coordinates } from '../../utils/geography';
 import { Button } from '../common/Button';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import { formatValueWithUnit } from '../../utils/readingFormat';
 import { FLAG_THRESHOLDS, type Guidance } from '../../utils/readingRules';
 import { GuidanceSteps } from './GuidanceSteps';

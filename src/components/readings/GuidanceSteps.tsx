@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, tones, type Tone } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';

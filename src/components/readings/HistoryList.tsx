@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReadingHistory, useReadingsRefresh } from '../../hooks/readings';
-import { useIsCurrentUser } from '../../hooks/session';
+import { useIsCurrentUser } from '../../hooks/account/session';
+import { useReadingHistory, useReadingsRefresh } from '../../hooks/readings/queries';
 import type { ReadingKind } from '../../services/schema.generated';
 import { EmptyState } from '../common/EmptyState';
 import { DerivedPagedList } from '../common/PagedList';

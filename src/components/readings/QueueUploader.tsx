@@ -1,5 +1,5 @@
-import { useDeviceRefresh } from '../../hooks/devices';
-import { useAutomaticUpload } from '../../hooks/uploadQueue';
+import { useDeviceRefresh } from '../../hooks/devices/pairedDevices';
+import { useAutomaticUpload } from '../../hooks/readings/uploadQueue';
 
 /** A component of its own, so that changes of the queue do not re-render the navigator. */
 export function QueueUploader() {

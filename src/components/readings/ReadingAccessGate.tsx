@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsCurrentUser } from '../../hooks/session';
+import { useIsCurrentUser } from '../../hooks/account/session';
 import { useSharedPatient } from '../../hooks/sharing/patients';
 import { readingKindValues, type ReadingKind } from '../../services/schema.generated';
 import { EmptyState } from '../common/EmptyState';

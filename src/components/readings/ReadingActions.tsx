@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/session';
-import { useDeleteReading, useEnqueueOperation, useQueueEntries } from '../../hooks/uploadQueue';
+import { useCurrentUser } from '../../hooks/account/session';
+import {
+  useDeleteReading,
+  useEnqueueOperation,
+  useQueueEntries,
+} from '../../hooks/readings/uploadQueue';
 import type { Reading } from '../../services/schema.generated';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser, useIsCurrentUser } from '../../hooks/session';
-import { useDeleteReading } from '../../hooks/uploadQueue';
+import { useCurrentUser, useIsCurrentUser } from '../../hooks/account/session';
+import { useDeleteReading } from '../../hooks/readings/uploadQueue';
 import type { Reading } from '../../services/schema.generated';
 import { formatRelativeDate } from '../../utils/dateFormat';
 import { getLocalDate, type LocalDate } from '../../utils/localTime';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useReading } from '../../hooks/readings';
-import { useIsCurrentUser } from '../../hooks/session';
+import { useIsCurrentUser } from '../../hooks/account/session';
+import { useReading } from '../../hooks/readings/queries';
 import type { ReadingKind } from '../../services/schema.generated';
 import { EmptyState } from '../common/EmptyState';
 import { QueryPlaceholder } from '../common/QueryContent';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import type { Reading } from '../../services/schema.generated';
 import { formatAge, formatReadingDateTime } from '../../utils/readingFormat';
 import { Card } from '../common/Card';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useLatestReading } from '../../hooks/readings';
-import { useIsCurrentUser } from '../../hooks/session';
-import { useQueueEntries } from '../../hooks/uploadQueue';
-import { useNow } from '../../hooks/useNow';
+import { useIsCurrentUser } from '../../hooks/account/session';
+import { useNow } from '../../hooks/common/useNow';
+import { useLatestReading } from '../../hooks/readings/queries';
+import { useQueueEntries } from '../../hooks/readings/uploadQueue';
 import type { Reading, ReadingKind } from '../../services/schema.generated';
 import { getGuidance } from '../../utils/readingRules';
 import { GuidanceCard } from './GuidanceCard';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useCurrentUser, useIsCurrentUser } from '../../hooks/session';
-import { useQueueEntries } from '../../hooks/uploadQueue';
+import { useCurrentUser, useIsCurrentUser } from '../../hooks/account/session';
+import { useQueueEntries } from '../../hooks/readings/uploadQueue';
 import type { Reading } from '../../services/schema.generated';
 import {
   formatContext,

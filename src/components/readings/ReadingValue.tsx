@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import type { FlaggedValues } from '../../services/schema.generated';
 import { formatUnit, formatValue, getKind } from '../../utils/readingFormat';
 import type { GlucoseUnits } from '../../utils/readingRules';

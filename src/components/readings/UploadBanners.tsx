@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useUploadStatus } from '../../hooks/uploadQueue';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useUploadStatus } from '../../hooks/readings/uploadQueue';
 import { formatNumber } from '../../utils/numberFormat';
 import { Banner } from '../common/Banner';
 

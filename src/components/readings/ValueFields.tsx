@@ -1,7 +1,7 @@
 import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import { mealContextValues } from '../../services/schema.generated';
 import { READING_LIMITS } from '../../utils/readingRules';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useReportSharing } from '../../hooks/useReportSharing';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useReportSharing } from '../../hooks/readings/report';
 import { getFailureCode } from '../../services/ApiError';
 import { type TrendRange } from '../../services/schema.generated';
 import { getErrorMessage } from '../../utils/errorMessage';

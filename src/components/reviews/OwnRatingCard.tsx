@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useRatingRemoval } from '../../hooks/ratings';
+import { useRatingRemoval } from '../../hooks/appointments/ratings';
 import type { Rating } from '../../services/schema.generated';
 import { isBeforeDeadline } from '../../utils/appointmentState';
 import { formatDateTime } from '../../utils/dateFormat';

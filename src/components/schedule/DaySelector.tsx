@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
-import type { SlotsByDate } from '../../hooks/schedule';
+import type { SlotsByDate } from '../../hooks/schedule/queries';
 import { formatDate } from '../../utils/dateFormat';
 import { getLocalDate, isInCurrentYear, type LocalDate } from '../../utils/localTime';
 import { Button } from '../common/Button';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSchedule } from '../../hooks/schedule';
+import { useSchedule } from '../../hooks/schedule/queries';
 import { isBookable } from '../../utils/appointmentState';
 import { getLocalDate, listDatesFromToday } from '../../utils/localTime';
 import { getScheduleRange } from '../../utils/scheduleRange';

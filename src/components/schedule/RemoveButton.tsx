@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { useDeleteScheduleResource, type ScheduleResource } from '../../hooks/scheduleMutations';
+import { useDeleteScheduleResource, type ScheduleResource } from '../../hooks/schedule/mutations';
 import { IconButton } from '../common/IconButton';
 import { Spinner } from '../common/Spinner';
 

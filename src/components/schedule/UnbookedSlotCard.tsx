@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
-import { useToggleSlotBlock } from '../../hooks/scheduleMutations';
+import { useToggleSlotBlock } from '../../hooks/schedule/mutations';
 import type { ScheduleSlot } from '../../services/schema.generated';
 import { formatDuration } from '../appointments/appointmentFormat';
 import { Button } from '../common/Button';

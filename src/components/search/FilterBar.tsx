@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import type { DoctorSearchParams } from '../../hooks/doctors';
+import type { DoctorSearchParams } from '../../hooks/doctors/queries';
 import { timeOfDayValues } from '../../services/schema.generated';
 import { formatRelativeDate } from '../../utils/dateFormat';
 import { listDatesFromToday } from '../../utils/localTime';

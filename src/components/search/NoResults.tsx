@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { DoctorSearchParams } from '../../hooks/doctors';
+import type { DoctorSearchParams } from '../../hooks/doctors/queries';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import type { PatientOverview } from '../../services/schema.generated';
 import { SectionHeading } from '../common/SectionHeading';
 import { StaleDataBanner } from '../common/StaleDataBanner';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { getPhotoUri } from '../../hooks/doctors';
+import { getPhotoUri } from '../../hooks/doctors/queries';
 import { useChangeScope, useRevokeGrant } from '../../hooks/sharing/grants';
 import type { Grant } from '../../services/schema.generated';
 import { formatAge } from '../../utils/readingFormat';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import type { PatientOverview, Reading, ReadingKind } from '../../services/schema.generated';
 import { formatClinicDateTime } from '../../utils/dateFormat';
 import { formatAge, formatValue, formatValueWithUnit } from '../../utils/readingFormat';

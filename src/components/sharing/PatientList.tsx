@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCurrentRole } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/account/session';
+import { useNow } from '../../hooks/common/useNow';
 import { useSharedPatients } from '../../hooks/sharing/patients';
-import { useNow } from '../../hooks/useNow';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { PagedList } from '../common/PagedList';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 import { colors, fonts } from '../../constants/theme';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import type { ReadingKind, Trend } from '../../services/schema.generated';
 import { formatQuantity } from '../../utils/readingFormat';
 import { SERIES_BY_KIND, VALUE_TICKS, type Scales } from './chartData';

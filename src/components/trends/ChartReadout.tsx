@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import type { ReadingStatistics, TrendRange } from '../../services/schema.generated';
 import { formatContext, formatReadingDateTime, formatValue } from '../../utils/readingFormat';
 import { IconButton } from '../common/IconButton';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser, useIsCurrentUser } from '../../hooks/session';
+import { useCurrentUser, useIsCurrentUser } from '../../hooks/account/session';
 import type { ReadingKind, Trend, TrendRange } from '../../services/schema.generated';
 import { EmptyState } from '../common/EmptyState';
 import type { TrendItem } from './chartData';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DEFAULT_TREND_RANGE, useTrend } from '../../hooks/readings';
-import { useIsCurrentUser } from '../../hooks/session';
-import { useUploadStatus } from '../../hooks/uploadQueue';
+import { useIsCurrentUser } from '../../hooks/account/session';
+import { DEFAULT_TREND_RANGE, useTrend } from '../../hooks/readings/queries';
+import { useUploadStatus } from '../../hooks/readings/uploadQueue';
 import { type ReadingKind, type TrendRange } from '../../services/schema.generated';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import type { ReadingKind, ReadingStatistics } from '../../services/schema.generated';
 import { formatNumber } from '../../utils/numberFormat';
 import { formatQuantity, formatUnit } from '../../utils/readingFormat';

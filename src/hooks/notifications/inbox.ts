@@ -8,7 +8,7 @@ import {
 import { getPayload, openPayloadScreen } from '../../navigation/notificationLinks';
 import { fetchNotifications, markNotificationsRead } from '../../services/notifications';
 import type { Notification } from '../../services/schema.generated';
-import { FIRST_CURSOR, selectItems } from '../pagination';
+import { FIRST_CURSOR, selectItems } from '../common/pagination';
 
 export const notificationKeys = {
   all: ['notifications'],

@@ -4,8 +4,8 @@ import { useAdapters } from '../../contexts/AdaptersContext';
 import { fetchAppointments } from '../../services/appointments';
 import { buildReminders } from '../../utils/localReminders';
 import { showErrorToast } from '../../utils/toast';
-import { appointmentKeys } from '../appointments';
-import { useCurrentUser, useOptionalUser } from '../session';
+import { useCurrentUser, useOptionalUser } from '../account/session';
+import { appointmentKeys } from '../appointments/queries';
 import { useNotificationPermission } from './permission';
 
 /** Where push is unavailable, keeps the phone's own reminders equal to the upcoming appointments. */

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Notification } from '../../services/schema.generated';
-import { useStoredUserValue } from '../useStoredUserValue';
+import { useStoredUserValue } from '../common/useStoredUserValue';
 import { latestNotificationsOptions } from './inbox';
 
 /** Several pages of the inbox; only the first page produces notices. */

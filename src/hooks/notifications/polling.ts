@@ -2,9 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { readingKeys } from '../../store/readingCache';
-import { useInvalidateAppointments } from '../appointments';
+import { useInvalidateAppointments } from '../appointments/queries';
+import { useChangeEffect } from '../common/useChangeEffect';
 import { sharingKeys } from '../sharing/cache';
-import { useChangeEffect } from '../useChangeEffect';
 import { latestNotificationsOptions, notificationKeys } from './inbox';
 
 const POLL_INTERVAL_MS = 15_000;

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { savePushToken } from '../../services/notifications';
 import type { PushTokenInput } from '../../services/schema.generated';
-import { useAccountRefresh } from '../account';
+import { useAccountRefresh } from '../account/profile';
 import { useNotificationPermission } from './permission';
 
 const PUSH_TOKEN_KEY = ['push-token'];

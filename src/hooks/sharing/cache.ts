@@ -1,9 +1,9 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Notification, PatientOverview } from '../../services/schema.generated';
 import { readingKeys } from '../../store/readingCache';
-import { appointmentKeys } from '../appointments';
+import { appointmentKeys } from '../appointments/queries';
 import { latestNotificationsOptions, notificationKeys } from '../notifications/inbox';
-import { scheduleKeys } from '../schedule';
+import { scheduleKeys } from '../schedule/queries';
 
 export const sharingKeys = {
   outgoing: ['sharing', 'outgoing'],

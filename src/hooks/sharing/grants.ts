@@ -4,8 +4,8 @@ import type { Grant, Scope } from '../../services/schema.generated';
 import { changeScope, fetchGrants, revokeGrant, shareWithDoctor } from '../../services/sharing';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { showToast } from '../../utils/toast';
-import { appointmentKeys } from '../appointments';
-import { FIRST_CURSOR, selectItems } from '../pagination';
+import { appointmentKeys } from '../appointments/queries';
+import { FIRST_CURSOR, selectItems } from '../common/pagination';
 import { sharingKeys } from './cache';
 
 export function useGrants() {

@@ -13,9 +13,9 @@ import type { SharedPatient } from '../../services/schema.generated';
 import { fetchSharedPatient, fetchSharedPatients, revokeGrant } from '../../services/sharing';
 import { readingKeys } from '../../store/readingCache';
 import { showErrorToast, showToast } from '../../utils/toast';
-import { FIRST_CURSOR, selectItems } from '../pagination';
-import { useIsCurrentUser } from '../session';
-import { useChangeEffect } from '../useChangeEffect';
+import { useIsCurrentUser } from '../account/session';
+import { FIRST_CURSOR, selectItems } from '../common/pagination';
+import { useChangeEffect } from '../common/useChangeEffect';
 import { evictPatientData, sharingKeys } from './cache';
 import { SHARED_DATA_POLL_INTERVAL_MS } from './pollInterval';
 

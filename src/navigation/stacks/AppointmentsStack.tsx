@@ -1,4 +1,4 @@
-import { useCurrentRole } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/account/session';
 import { AllAppointmentsScreen } from '../../screens/doctor/AllAppointmentsScreen';
 import { ScheduleScreen } from '../../screens/doctor/ScheduleScreen';
 import { AppointmentsScreen } from '../../screens/patient/AppointmentsScreen';

@@ -1,4 +1,4 @@
-import { useCurrentRole } from '../../hooks/session';
+import { useCurrentRole } from '../../hooks/account/session';
 import { PatientListScreen } from '../../screens/doctor/PatientListScreen';
 import { HealthScreen } from '../../screens/patient/HealthScreen';
 import { Stack, STACK_OPTIONS } from '../Stack';

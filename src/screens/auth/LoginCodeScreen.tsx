@@ -13,7 +13,7 @@ import { Text } from '../../components/common/Text';
 import { CODE_LENGTH, CodeInput } from '../../components/forms/CodeInput';
 import { FieldError } from '../../components/forms/FieldError';
 import { spacing } from '../../constants/theme';
-import { useRequestLoginCode, useSignIn } from '../../hooks/session';
+import { useRequestLoginCode, useSignIn } from '../../hooks/account/session';
 import type { ScreenProps } from '../../navigation/types';
 import { isTransientFailure } from '../../services/ApiError';
 import { getErrorMessage } from '../../utils/errorMessage';

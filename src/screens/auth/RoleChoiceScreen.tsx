@@ -7,7 +7,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Text } from '../../components/common/Text';
 import { spacing } from '../../constants/theme';
-import { useCurrentUser, useSignOut } from '../../hooks/session';
+import { useCurrentUser, useSignOut } from '../../hooks/account/session';
 import type { ScreenProps } from '../../navigation/types';
 
 export function RoleChoiceScreen({ navigation }: ScreenProps<'RoleChoice'>) {

@@ -10,8 +10,8 @@ import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { TextField } from '../../components/forms/TextField';
 import { spacing } from '../../constants/theme';
-import { createSubmitHandler } from '../../hooks/forms';
-import { useRequestLoginCode } from '../../hooks/session';
+import { useRequestLoginCode } from '../../hooks/account/session';
+import { createSubmitHandler } from '../../hooks/common/forms';
 import type { ScreenProps } from '../../navigation/types';
 
 const schema = object({ email: string().trim().required(translate('auth.emailRequired')) });

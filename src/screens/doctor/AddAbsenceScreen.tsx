@@ -6,9 +6,9 @@ import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useOwnDoctorProfile } from '../../hooks/schedule';
-import { useCreateAbsence } from '../../hooks/scheduleMutations';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
+import { useCreateAbsence } from '../../hooks/schedule/mutations';
+import { useOwnDoctorProfile } from '../../hooks/schedule/queries';
 import type { ScreenProps } from '../../navigation/types';
 import { getLocalDate } from '../../utils/localTime';
 

@@ -23,10 +23,10 @@ import {
   type SlotsFormValues,
 } from '../../components/schedule/slotsForm';
 import { SlotsPreview } from '../../components/schedule/SlotsPreview';
-import { useCrossFieldValidation } from '../../hooks/forms';
-import { useOwnDoctorProfile } from '../../hooks/schedule';
-import { useCreateRecurrenceRule, useCreateSlots } from '../../hooks/scheduleMutations';
-import { useNow } from '../../hooks/useNow';
+import { useCrossFieldValidation } from '../../hooks/common/forms';
+import { useNow } from '../../hooks/common/useNow';
+import { useCreateRecurrenceRule, useCreateSlots } from '../../hooks/schedule/mutations';
+import { useOwnDoctorProfile } from '../../hooks/schedule/queries';
 import type { ScreenProps } from '../../navigation/types';
 import { getLocalDate } from '../../utils/localTime';
 

@@ -13,8 +13,8 @@ import {
   formatRuleHours,
   formatWeekdays,
 } from '../../components/schedule/scheduleFormat';
-import { useAvailability, useOwnDoctorProfile } from '../../hooks/schedule';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
+import { useAvailability, useOwnDoctorProfile } from '../../hooks/schedule/queries';
 import type { ScreenProps } from '../../navigation/types';
 import type { Absence, RecurrenceRule } from '../../services/schema.generated';
 

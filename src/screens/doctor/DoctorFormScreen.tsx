@@ -16,9 +16,9 @@ import {
 import { PhotoField } from '../../components/profile/PhotoField';
 import { ProfileForm } from '../../components/profile/ProfileForm';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { useSaveDoctorAccount } from '../../hooks/account';
-import { getPhotoUri } from '../../hooks/doctors';
-import { useCurrentUser } from '../../hooks/session';
+import { useSaveDoctorAccount } from '../../hooks/account/profile';
+import { useCurrentUser } from '../../hooks/account/session';
+import { getPhotoUri } from '../../hooks/doctors/queries';
 
 export function DoctorFormScreen() {
   const { t } = useTranslation();

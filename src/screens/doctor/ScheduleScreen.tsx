@@ -12,10 +12,10 @@ import { AwaitingConfirmationList } from '../../components/schedule/AwaitingConf
 import { DaySelector } from '../../components/schedule/DaySelector';
 import { DayTimeline } from '../../components/schedule/DayTimeline';
 import { NoFreeSlotsBanner } from '../../components/schedule/NoFreeSlotsBanner';
-import { useAccountRefresh } from '../../hooks/account';
-import { useAppointments } from '../../hooks/appointments';
-import { useOwnDoctorProfile, useSchedule } from '../../hooks/schedule';
-import { useNow } from '../../hooks/useNow';
+import { useAccountRefresh } from '../../hooks/account/profile';
+import { useAppointments } from '../../hooks/appointments/queries';
+import { useNow } from '../../hooks/common/useNow';
+import { useOwnDoctorProfile, useSchedule } from '../../hooks/schedule/queries';
 import type { ScreenProps } from '../../navigation/types';
 import { getLocalDate, type LocalDate } from '../../utils/localTime';
 import { getScheduleRange, listRangeDates } from '../../utils/scheduleRange';

@@ -13,8 +13,8 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { StaleDataBanner } from '../../components/common/StaleDataBanner';
 import { TabHeader } from '../../components/common/TabHeader';
-import { useAppointments } from '../../hooks/appointments';
-import { useNow } from '../../hooks/useNow';
+import { useAppointments } from '../../hooks/appointments/queries';
+import { useNow } from '../../hooks/common/useNow';
 import type { Appointment } from '../../services/schema.generated';
 
 /** Not virtualized: the booking limit keeps this list short. */

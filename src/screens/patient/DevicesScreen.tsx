@@ -12,8 +12,8 @@ import { DeviceChooser } from '../../components/devices/DeviceChooser';
 import { NearbyMeters } from '../../components/devices/NearbyMeters';
 import { PairedDevices } from '../../components/devices/PairedDevices';
 import { SyncGuidance } from '../../components/devices/SyncGuidance';
-import { useBluetoothState, useDeviceSync } from '../../hooks/bluetooth';
-import { usePairedDevices } from '../../hooks/devices';
+import { useBluetoothState, useDeviceSync } from '../../hooks/devices/bluetooth';
+import { usePairedDevices } from '../../hooks/devices/pairedDevices';
 import type { ScreenProps } from '../../navigation/types';
 
 export function DevicesScreen({ navigation, route }: ScreenProps<'Devices'>) {

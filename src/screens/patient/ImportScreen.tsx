@@ -8,7 +8,7 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { EarlierImportCard } from '../../components/imports/EarlierImportCard';
 import { FileImport } from '../../components/imports/FileImport';
 import { ImportIntro } from '../../components/imports/ImportIntro';
-import { useImports, usePickCsvFile } from '../../hooks/imports';
+import { useImports, usePickCsvFile } from '../../hooks/imports/fileImport';
 
 export function ImportScreen() {
   const { t } = useTranslation();

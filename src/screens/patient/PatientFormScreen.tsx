@@ -14,8 +14,8 @@ import {
   type PatientFormValues,
 } from '../../components/profile/patientForm';
 import { ProfileForm } from '../../components/profile/ProfileForm';
-import { useUpdateAccount } from '../../hooks/account';
-import { useCurrentUser } from '../../hooks/session';
+import { useUpdateAccount } from '../../hooks/account/profile';
+import { useCurrentUser } from '../../hooks/account/session';
 import { sexValues } from '../../services/schema.generated';
 
 export function PatientFormScreen() {

@@ -6,8 +6,8 @@ import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StackHeader } from '../../components/common/StackHeader';
 import { RatingForm } from '../../components/reviews/RatingForm';
-import { useAppointment } from '../../hooks/appointments';
-import { useRatingRemoval } from '../../hooks/ratings';
+import { useAppointment } from '../../hooks/appointments/queries';
+import { useRatingRemoval } from '../../hooks/appointments/ratings';
 import type { ScreenProps } from '../../navigation/types';
 
 export function RateAppointmentScreen({ route, navigation }: ScreenProps<'RateAppointment'>) {

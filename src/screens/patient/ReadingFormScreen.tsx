@@ -17,9 +17,9 @@ import {
   type ReadingFormValues,
 } from '../../components/readings/readingForm';
 import { BloodPressureFields, GlucoseFields } from '../../components/readings/ValueFields';
-import { useCurrentUser } from '../../hooks/session';
-import { useEnqueueOperation } from '../../hooks/uploadQueue';
-import { useNow } from '../../hooks/useNow';
+import { useCurrentUser } from '../../hooks/account/session';
+import { useNow } from '../../hooks/common/useNow';
+import { useEnqueueOperation } from '../../hooks/readings/uploadQueue';
 import type { ScreenProps } from '../../navigation/types';
 import { readingKindValues, type ReadingKind } from '../../services/schema.generated';
 import type { Operation } from '../../store/uploadQueue/types';

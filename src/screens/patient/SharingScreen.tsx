@@ -10,9 +10,9 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { GrantCard } from '../../components/sharing/GrantCard';
 import { OpenInvites } from '../../components/sharing/OpenInvites';
+import { useNow } from '../../hooks/common/useNow';
 import { useGrants } from '../../hooks/sharing/grants';
 import { useInvites } from '../../hooks/sharing/invites';
-import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SharingScreen({ navigation }: ScreenProps<'Sharing'>) {

@@ -8,8 +8,8 @@ import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { VerificationBanner } from '../../components/doctors/VerificationBanner';
-import { useAccountRefresh } from '../../hooks/account';
-import { useCurrentUser } from '../../hooks/session';
+import { useAccountRefresh } from '../../hooks/account/profile';
+import { useCurrentUser } from '../../hooks/account/session';
 import type { ScreenProps } from '../../navigation/types';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {

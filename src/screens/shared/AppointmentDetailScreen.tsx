@@ -6,9 +6,9 @@ import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { StackHeader } from '../../components/common/StackHeader';
 import { StaleDataBanner } from '../../components/common/StaleDataBanner';
-import { useAppointment } from '../../hooks/appointments';
-import { useCurrentRole } from '../../hooks/session';
-import { useNow } from '../../hooks/useNow';
+import { useCurrentRole } from '../../hooks/account/session';
+import { useAppointment } from '../../hooks/appointments/queries';
+import { useNow } from '../../hooks/common/useNow';
 import type { ScreenProps } from '../../navigation/types';
 
 export function AppointmentDetailScreen({ route }: ScreenProps<'AppointmentDetail'>) {

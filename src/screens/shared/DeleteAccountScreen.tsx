@@ -12,7 +12,7 @@ import { SectionHeading } from '../../components/common/SectionHeading';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { useCurrentRole, useCurrentUser, useDeleteAccount } from '../../hooks/session';
+import { useCurrentRole, useCurrentUser, useDeleteAccount } from '../../hooks/account/session';
 import type { Role } from '../../services/schema.generated';
 
 const OUTCOME_ICONS = {

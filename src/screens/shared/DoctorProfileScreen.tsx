@@ -13,7 +13,7 @@ import { DoctorSummaryCard } from '../../components/doctors/DoctorSummaryCard';
 import { VerificationBanner } from '../../components/doctors/VerificationBanner';
 import { RatingSummaryCard } from '../../components/reviews/RatingSummaryCard';
 import { ReviewCard } from '../../components/reviews/ReviewCard';
-import { useDoctor, useFreeSlots, useReviews } from '../../hooks/doctors';
+import { useDoctor, useFreeSlots, useReviews } from '../../hooks/doctors/queries';
 import type { ScreenProps } from '../../navigation/types';
 
 export function DoctorProfileScreen({ route }: ScreenProps<'DoctorProfile'>) {

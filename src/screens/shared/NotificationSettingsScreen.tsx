@@ -8,8 +8,8 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { NotificationPermissionCard } from '../../components/notifications/NotificationPermissionCard';
 import { SettingSwitch } from '../../components/notifications/SettingSwitch';
 import { useAdapters } from '../../contexts/AdaptersContext';
+import { useCurrentRole, useCurrentUser } from '../../hooks/account/session';
 import { useNotificationPermission } from '../../hooks/notifications/permission';
-import { useCurrentRole, useCurrentUser } from '../../hooks/session';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { NotificationCard } from '../../components/notifications/NotificationCard';
+import { useCurrentRole } from '../../hooks/account/session';
 import {
   useInbox,
   useMarkNotificationsRead,
@@ -16,7 +17,6 @@ import {
   useUnreadCount,
 } from '../../hooks/notifications/inbox';
 import { useNotificationPermission } from '../../hooks/notifications/permission';
-import { useCurrentRole } from '../../hooks/session';
 import type { ScreenProps } from '../../navigation/types';
 import { showErrorToast } from '../../utils/toast';
 

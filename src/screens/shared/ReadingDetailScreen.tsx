@@ -4,7 +4,7 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { StackHeader } from '../../components/common/StackHeader';
 import { ReadingAccessGate } from '../../components/readings/ReadingAccessGate';
 import { ReadingDetail } from '../../components/readings/ReadingDetail';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import { useSharedPatient } from '../../hooks/sharing/patients';
 import type { ScreenProps } from '../../navigation/types';
 

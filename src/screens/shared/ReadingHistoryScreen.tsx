@@ -3,7 +3,7 @@ import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { HistoryList } from '../../components/readings/HistoryList';
 import { ReadingAccessGate } from '../../components/readings/ReadingAccessGate';
-import { useCurrentUser } from '../../hooks/session';
+import { useCurrentUser } from '../../hooks/account/session';
 import { useSharedPatient } from '../../hooks/sharing/patients';
 import type { ScreenProps } from '../../navigation/types';
 

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { PairedDevice } from '../bluetooth/types';
-import { useConfirmation } from '../contexts/ConfirmationContext';
-import { loadDeviceCache, refreshDeviceCache } from '../store/devices/cache';
-import { selectPairedDevices } from '../store/devices/selectors';
-import { showToast } from '../utils/toast';
-import { useCurrentUser } from './session';
-import { useAppDispatch, useAppSelector } from './store';
-import { useEnqueueOperation } from './uploadQueue';
+import type { PairedDevice } from '../../bluetooth/types';
+import { useConfirmation } from '../../contexts/ConfirmationContext';
+import { loadDeviceCache, refreshDeviceCache } from '../../store/devices/cache';
+import { selectPairedDevices } from '../../store/devices/selectors';
+import { showToast } from '../../utils/toast';
+import { useCurrentUser } from '../account/session';
+import { useAppDispatch, useAppSelector } from '../common/store';
+import { useEnqueueOperation } from '../readings/uploadQueue';
 
 const BACKGROUND_STALE_TIME_MS = 60 * 60_000;
 

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useRef } from 'react';
-import { downloadReport } from '../services/reports';
-import type { TrendRange } from '../services/schema.generated';
-import { uploadQueue } from '../store/uploadQueue/thunks';
-import { useIsCurrentUser } from './session';
-import { useAppDispatch } from './store';
-import { useFileDownload } from './useFileDownload';
+import { downloadReport } from '../../services/reports';
+import type { TrendRange } from '../../services/schema.generated';
+import { uploadQueue } from '../../store/uploadQueue/thunks';
+import { useIsCurrentUser } from '../account/session';
+import { useAppDispatch } from '../common/store';
+import { useFileDownload } from '../common/useFileDownload';
 
 /** Downloads a patient's PDF report and shares it, unless the caller has unmounted by then. */
 export function useReportSharing(patientId: string) {

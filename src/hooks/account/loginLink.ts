@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
-import { showErrorToast } from '../utils/toast';
+import { showErrorToast } from '../../utils/toast';
 import { useOptionalUser, useSignIn } from './session';
 
 /** Signs in when a login link opens the app, and returns whether that request is pending. */

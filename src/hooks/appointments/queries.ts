@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { fetchAppointment, fetchAppointments } from '../services/appointments';
-import type { QueryParams } from '../services/types';
-import { doctorKeys, SLOT_REFRESH_INTERVAL_MS } from './doctors';
-import { FIRST_CURSOR, selectItems } from './pagination';
-import { scheduleKeys } from './schedule';
-import { SHARED_DATA_POLL_INTERVAL_MS } from './sharing/pollInterval';
+import { fetchAppointment, fetchAppointments } from '../../services/appointments';
+import type { QueryParams } from '../../services/types';
+import { FIRST_CURSOR, selectItems } from '../common/pagination';
+import { doctorKeys, SLOT_REFRESH_INTERVAL_MS } from '../doctors/queries';
+import { scheduleKeys } from '../schedule/queries';
+import { SHARED_DATA_POLL_INTERVAL_MS } from '../sharing/pollInterval';
 
 type AppointmentPeriod = NonNullable<QueryParams<'get', '/appointments'>['period']>;
 

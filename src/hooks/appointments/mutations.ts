@@ -4,11 +4,11 @@ import {
   markCompleted,
   markNoShow,
   rescheduleAppointment,
-} from '../services/appointments';
-import { formatClinicDateTime } from '../utils/dateFormat';
-import { showErrorToast } from '../utils/toast';
+} from '../../services/appointments';
+import { formatClinicDateTime } from '../../utils/dateFormat';
+import { showErrorToast } from '../../utils/toast';
 import { showBookingError } from './booking';
-import { useSchedulingMutation } from './useSchedulingMutation';
+import { useSchedulingMutation } from './schedulingMutation';
 
 export function useCancelAsPatient(appointmentId: string) {
   return useSchedulingMutation({

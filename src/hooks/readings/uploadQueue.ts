@@ -1,21 +1,21 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../contexts/ConfirmationContext';
-import type { Reading } from '../services/schema.generated';
+import { useConfirmation } from '../../contexts/ConfirmationContext';
+import type { Reading } from '../../services/schema.generated';
 import {
   selectCurrentEntries,
   selectPendingEntries,
   selectRejectedEntries,
   selectWaitingCount,
-} from '../store/uploadQueue/selectors';
-import { enqueueOperations, uploadQueue } from '../store/uploadQueue/thunks';
-import type { Operation, ReadingEntry } from '../store/uploadQueue/types';
-import { formatReadingDateTime, formatValueWithUnit } from '../utils/readingFormat';
-import { showToast } from '../utils/toast';
-import { useCurrentUser, useIsCurrentUser } from './session';
-import { useAppDispatch, useAppSelector } from './store';
-import { useIsOnline } from './useIsOnline';
+} from '../../store/uploadQueue/selectors';
+import { enqueueOperations, uploadQueue } from '../../store/uploadQueue/thunks';
+import type { Operation, ReadingEntry } from '../../store/uploadQueue/types';
+import { formatReadingDateTime, formatValueWithUnit } from '../../utils/readingFormat';
+import { showToast } from '../../utils/toast';
+import { useCurrentUser, useIsCurrentUser } from '../account/session';
+import { useAppDispatch, useAppSelector } from '../common/store';
+import { useIsOnline } from '../common/useIsOnline';
 
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;

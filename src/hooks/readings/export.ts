@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { downloadExport } from '../services/readings';
-import { uploadQueue } from '../store/uploadQueue/thunks';
-import { getLocalDate } from '../utils/localTime';
-import { formatNumber } from '../utils/numberFormat';
-import { showErrorToast, showToast } from '../utils/toast';
-import { useAppDispatch } from './store';
-import { useFileDownload } from './useFileDownload';
+import { downloadExport } from '../../services/readings';
+import { uploadQueue } from '../../store/uploadQueue/thunks';
+import { getLocalDate } from '../../utils/localTime';
+import { formatNumber } from '../../utils/numberFormat';
+import { showErrorToast, showToast } from '../../utils/toast';
+import { useAppDispatch } from '../common/store';
+import { useFileDownload } from '../common/useFileDownload';
 
 /** Uploads the queue and shares the whole history as CSV. The mutation's data is the row count. */
 export function useReadingExport() {

@@ -1,10 +1,15 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import type { LocationProvider } from '../adapters/location';
-import { useAdapters } from '../contexts/AdaptersContext';
-import type { Place } from '../utils/place';
-import { getUserKey, readStoredValue, removeStoredValue, writeStoredValue } from '../utils/storage';
-import { showErrorToast } from '../utils/toast';
-import { useCurrentUser } from './session';
+import type { LocationProvider } from '../../adapters/location';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import type { Place } from '../../utils/place';
+import {
+  getUserKey,
+  readStoredValue,
+  removeStoredValue,
+  writeStoredValue,
+} from '../../utils/storage';
+import { showErrorToast } from '../../utils/toast';
+import { useCurrentUser } from '../account/session';
 
 const QUERY_KEY = ['search-origin'];
 const POSITION_STALE_TIME_MS = 5 * 60_000;

@@ -1,4 +1,4 @@
-import { useAdapters } from '../contexts/AdaptersContext';
+import { useAdapters } from '../../contexts/AdaptersContext';
 
 /** Returns a function that streams a download to a shareable file, and deletes it on failure. */
 export function useFileDownload() {

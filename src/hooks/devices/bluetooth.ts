@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import type { BluetoothState } from '../adapters/bluetooth';
-import type { ConnectOptions } from '../bluetooth/connectToDevice';
-import { pairMeter } from '../bluetooth/pairMeter';
-import { scanForMeters } from '../bluetooth/scanForMeters';
-import type { DiscoveredMeter, SyncProgress } from '../bluetooth/types';
-import { useAdapters } from '../contexts/AdaptersContext';
-import { syncDevice } from '../store/devices/syncDevice';
-import { playSuccessHaptic } from '../utils/haptics';
-import { useCurrentUser } from './session';
-import { useAppDispatch } from './store';
+import type { BluetoothState } from '../../adapters/bluetooth';
+import type { ConnectOptions } from '../../bluetooth/connectToDevice';
+import { pairMeter } from '../../bluetooth/pairMeter';
+import { scanForMeters } from '../../bluetooth/scanForMeters';
+import type { DiscoveredMeter, SyncProgress } from '../../bluetooth/types';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { syncDevice } from '../../store/devices/syncDevice';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { useCurrentUser } from '../account/session';
+import { useAppDispatch } from '../common/store';
 
 /** Requests the permission and then follows the state, which is undefined during the prompt. */
 export function useBluetoothState(): BluetoothState | undefined {

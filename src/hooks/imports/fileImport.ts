@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../contexts/AdaptersContext';
-import { useConfirmation } from '../contexts/ConfirmationContext';
-import { getFailureCode } from '../services/ApiError';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { useConfirmation } from '../../contexts/ConfirmationContext';
+import { getFailureCode } from '../../services/ApiError';
 import {
   deleteImport,
   fetchImports,
@@ -13,16 +13,16 @@ import {
   type ImportAnswers,
   type ImportFile,
   type UploadOptions,
-} from '../services/imports';
-import { readingKeys } from '../store/readingCache';
-import { uploadQueue } from '../store/uploadQueue/thunks';
-import { getErrorMessage } from '../utils/errorMessage';
-import { playSuccessHaptic } from '../utils/haptics';
-import { formatReadingCount } from '../utils/readingFormat';
-import { showErrorToast, showToast, type ToastContent } from '../utils/toast';
-import { FIRST_CURSOR, selectItems } from './pagination';
-import { useCurrentUser } from './session';
-import { useAppDispatch } from './store';
+} from '../../services/imports';
+import { readingKeys } from '../../store/readingCache';
+import { uploadQueue } from '../../store/uploadQueue/thunks';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { formatReadingCount } from '../../utils/readingFormat';
+import { showErrorToast, showToast, type ToastContent } from '../../utils/toast';
+import { useCurrentUser } from '../account/session';
+import { FIRST_CURSOR, selectItems } from '../common/pagination';
+import { useAppDispatch } from '../common/store';
 
 export type { ImportAnswers, ImportFile };
 

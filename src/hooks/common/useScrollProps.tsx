@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from './useBottomInset';
 
 /** The padding, keyboard behaviour and pull to refresh that every scrolling screen shares. */
 export function useScrollProps(onRefresh?: () => Promise<unknown>) {

@@ -2,9 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../contexts/ConfirmationContext';
-import { ApiError } from '../services/ApiError';
-import { showErrorToast } from '../utils/toast';
+import { useConfirmation } from '../../contexts/ConfirmationContext';
+import { ApiError } from '../../services/ApiError';
+import { showErrorToast } from '../../utils/toast';
 
 /**
  * Returns a handler that validates `form` and calls `saveValues`. The server's field errors appear

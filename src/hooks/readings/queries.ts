@@ -6,15 +6,15 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
-import { getFailureCode } from '../services/ApiError';
-import { fetchReading, fetchReadings, fetchTrend } from '../services/readings';
-import type { Reading, ReadingKind, TrendRange } from '../services/schema.generated';
-import { dropLaterPages, readingKeys } from '../store/readingCache';
-import { applyEntries, isDeletion } from '../store/uploadQueue/applyEntries';
-import { uploadQueue } from '../store/uploadQueue/thunks';
-import { FIRST_CURSOR, selectItems } from './pagination';
-import { useIsCurrentUser } from './session';
-import { useAppDispatch } from './store';
+import { getFailureCode } from '../../services/ApiError';
+import { fetchReading, fetchReadings, fetchTrend } from '../../services/readings';
+import type { Reading, ReadingKind, TrendRange } from '../../services/schema.generated';
+import { dropLaterPages, readingKeys } from '../../store/readingCache';
+import { applyEntries, isDeletion } from '../../store/uploadQueue/applyEntries';
+import { uploadQueue } from '../../store/uploadQueue/thunks';
+import { useIsCurrentUser } from '../account/session';
+import { FIRST_CURSOR, selectItems } from '../common/pagination';
+import { useAppDispatch } from '../common/store';
 import { useQueueEntries } from './uploadQueue';
 
 export const DEFAULT_TREND_RANGE = '7d';

@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { getUserKey, readStoredValue, writeStoredValue } from '../utils/storage';
-import { showErrorToast } from '../utils/toast';
-import { useCurrentUser } from './session';
+import { getUserKey, readStoredValue, writeStoredValue } from '../../utils/storage';
+import { showErrorToast } from '../../utils/toast';
+import { useCurrentUser } from '../account/session';
 
 /** A value that the phone keeps for the signed-in user: undefined while loading, null when unset. */
 export function useStoredUserValue<Value>(name: string) {

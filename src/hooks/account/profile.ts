@@ -1,10 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { PickedPhoto } from '../adapters/photoPicker';
-import { fetchAccount, saveDoctorProfile, updateAccount, uploadPhoto } from '../services/account';
-import type { DoctorProfileInput, User, UserChanges } from '../services/schema.generated';
-import { saveUser } from '../store/sessionThunks';
-import { doctorKeys } from './doctors';
-import { useAppDispatch } from './store';
+import type { PickedPhoto } from '../../adapters/photoPicker';
+import {
+  fetchAccount,
+  saveDoctorProfile,
+  updateAccount,
+  uploadPhoto,
+} from '../../services/account';
+import type { DoctorProfileInput, User, UserChanges } from '../../services/schema.generated';
+import { saveUser } from '../../store/sessionThunks';
+import { useAppDispatch } from '../common/store';
+import { doctorKeys } from '../doctors/queries';
 
 const ACCOUNT_KEY = ['account'];
 

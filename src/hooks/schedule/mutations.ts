@@ -7,10 +7,10 @@ import {
   deleteRecurrenceRule,
   deleteSlot,
   setSlotStatus,
-} from '../services/schedule';
-import type { Slot } from '../services/schema.generated';
-import { showErrorToast } from '../utils/toast';
-import { useSchedulingMutation } from './useSchedulingMutation';
+} from '../../services/schedule';
+import type { Slot } from '../../services/schema.generated';
+import { showErrorToast } from '../../utils/toast';
+import { useSchedulingMutation } from '../appointments/schedulingMutation';
 
 const DELETE_FUNCTIONS = { slot: deleteSlot, rule: deleteRecurrenceRule, absence: deleteAbsence };
 

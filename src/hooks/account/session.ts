@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { requestLoginCode } from '../services/auth';
-import type { Credentials, Role, User } from '../services/schema.generated';
-import { deleteAccount, restoreSession, signIn, signOut } from '../store/sessionThunks';
-import { showErrorToast } from '../utils/toast';
-import { useAppDispatch, useAppSelector } from './store';
+import { requestLoginCode } from '../../services/auth';
+import type { Credentials, Role, User } from '../../services/schema.generated';
+import { deleteAccount, restoreSession, signIn, signOut } from '../../store/sessionThunks';
+import { showErrorToast } from '../../utils/toast';
+import { useAppDispatch, useAppSelector } from '../common/store';
 
 export function useOptionalUser(): User | undefined {
   return useAppSelector((state) => state.session.current?.user);

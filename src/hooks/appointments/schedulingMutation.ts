@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { playSuccessHaptic } from '../utils/haptics';
-import { showToast, type ToastContent } from '../utils/toast';
-import { useInvalidateAppointments } from './appointments';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { showToast, type ToastContent } from '../../utils/toast';
+import { useInvalidateAppointments } from './queries';
 
 interface SchedulingMutationOptions<Input, Result> {
   mutationFn: (input: Input) => Promise<Result>;

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { getAbsoluteUrl } from '../services/apiClient';
-import { fetchDoctor, fetchFreeSlots, fetchReviews, searchDoctors } from '../services/doctors';
-import type { QueryParams } from '../services/types';
-import { FIRST_CURSOR, selectItems } from './pagination';
+import { getAbsoluteUrl } from '../../services/apiClient';
+import { fetchDoctor, fetchFreeSlots, fetchReviews, searchDoctors } from '../../services/doctors';
+import type { QueryParams } from '../../services/types';
+import { FIRST_CURSOR, selectItems } from '../common/pagination';
 
 export type DoctorSearchParams = Omit<QueryParams<'get', '/doctors'>, 'cursor'>;
 

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
-import { useConfirmation } from '../contexts/ConfirmationContext';
-import { createRating, deleteRating, updateRating } from '../services/ratings';
-import type { Appointment, RatingInput } from '../services/schema.generated';
-import { showErrorToast } from '../utils/toast';
-import { useSchedulingMutation } from './useSchedulingMutation';
+import { useConfirmation } from '../../contexts/ConfirmationContext';
+import { createRating, deleteRating, updateRating } from '../../services/ratings';
+import type { Appointment, RatingInput } from '../../services/schema.generated';
+import { showErrorToast } from '../../utils/toast';
+import { useSchedulingMutation } from './schedulingMutation';
 
 /** Creates the appointment's rating, or updates the existing one. */
 export function useSaveRating({ id, rating }: Appointment) {

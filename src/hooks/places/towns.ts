@@ -1,6 +1,6 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { fetchTimeZone, searchTowns } from '../services/towns';
-import type { Coordinates } from '../utils/geography';
+import { fetchTimeZone, searchTowns } from '../../services/towns';
+import type { Coordinates } from '../../utils/geography';
 
 export function useTownSearch(text: string) {
   return useQuery({

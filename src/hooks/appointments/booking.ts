@@ -1,14 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { getFailureCode, isTransientFailure } from '../services/ApiError';
-import { bookSlot, undoBooking } from '../services/appointments';
-import type { Appointment } from '../services/schema.generated';
-import { undoClosed, undoOffered } from '../store/undoableBookingsSlice';
-import { getErrorMessage } from '../utils/errorMessage';
-import { playSuccessHaptic } from '../utils/haptics';
-import { showToast } from '../utils/toast';
-import { useInvalidateAppointments } from './appointments';
-import { useAppDispatch } from './store';
+import { getFailureCode, isTransientFailure } from '../../services/ApiError';
+import { bookSlot, undoBooking } from '../../services/appointments';
+import type { Appointment } from '../../services/schema.generated';
+import { undoClosed, undoOffered } from '../../store/undoableBookingsSlice';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { showToast } from '../../utils/toast';
+import { useAppDispatch } from '../common/store';
+import { useInvalidateAppointments } from './queries';
 
 export function showBookingError(error: unknown, retryBooking: () => void): void {
   const code = getFailureCode(error);

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { fetchAbsences, fetchRecurrenceRules, fetchSchedule } from '../services/schedule';
-import type { Doctor, Schedule, ScheduleSlot } from '../services/schema.generated';
-import { getLocalDate, type LocalDate } from '../utils/localTime';
-import type { ScheduleRange } from '../utils/scheduleRange';
-import { SLOT_REFRESH_INTERVAL_MS } from './doctors';
-import { useCurrentUser } from './session';
-import { SHARED_DATA_POLL_INTERVAL_MS } from './sharing/pollInterval';
+import { fetchAbsences, fetchRecurrenceRules, fetchSchedule } from '../../services/schedule';
+import type { Doctor, Schedule, ScheduleSlot } from '../../services/schema.generated';
+import { getLocalDate, type LocalDate } from '../../utils/localTime';
+import type { ScheduleRange } from '../../utils/scheduleRange';
+import { useCurrentUser } from '../account/session';
+import { SLOT_REFRESH_INTERVAL_MS } from '../doctors/queries';
+import { SHARED_DATA_POLL_INTERVAL_MS } from '../sharing/pollInterval';
 
 export type SlotsByDate = Partial<Record<LocalDate, ScheduleSlot[]>>;
 
