@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useReadingExport } from '../../hooks/readings/export';
 import { useUploadStatus } from '../../hooks/readings/uploadQueue';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from '../../utils/format/numbers';
 import { ListRow } from '../common/ListRow';
 import { Spinner } from '../common/Spinner';
 

@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useCurrentRole } from '../../hooks/account/session';
 import { getAppointmentPhase } from '../../utils/appointmentState';
+import {
+  formatParticipantName,
+  formatPatientFacts,
+  formatTimeRange,
+} from '../../utils/format/appointments';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { formatParticipantName, formatPatientFacts, formatTimeRange } from './appointmentFormat';
 import type { AppointmentProps } from './appointmentProps';
 import { DateTile } from './DateTile';
 import { PhaseBadge } from './PhaseBadge';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { useCancelAsPatient } from '../../hooks/appointments/mutations';
 import { hasStarted, isBeforeDeadline } from '../../utils/appointmentState';
-import { formatClinicDateTime } from '../../utils/dateFormat';
+import { formatClinicDateTime } from '../../utils/format/dates';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Divider } from '../common/Divider';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
 import { getAppointmentPhase } from '../../utils/appointmentState';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/format/dates';
 import { getLocalDate, isInCurrentYear } from '../../utils/localTime';
 import { Text } from '../common/Text';
 import type { AppointmentProps } from './appointmentProps';

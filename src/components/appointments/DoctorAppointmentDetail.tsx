@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { hasStarted } from '../../utils/appointmentState';
+import { formatPatientFacts } from '../../utils/format/appointments';
 import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';
 import { AppointmentAverages } from '../sharing/AppointmentAverages';
-import { formatPatientFacts } from './appointmentFormat';
 import type { AppointmentProps } from './appointmentProps';
 import { AppointmentTimeCard } from './AppointmentTimeCard';
 import { DoctorCancelButton } from './DoctorCancelButton';

@@ -5,14 +5,14 @@ import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 import { useCancelAsDoctor } from '../../hooks/appointments/mutations';
 import type { Appointment } from '../../services/schema.generated';
-import { formatClinicDateTime } from '../../utils/dateFormat';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { formatParticipantName } from '../../utils/format/appointments';
+import { formatClinicDateTime } from '../../utils/format/dates';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { FieldError } from '../forms/FieldError';
 import { TextField } from '../forms/TextField';
-import { formatParticipantName } from './appointmentFormat';
 
 const MAX_REASON_LENGTH = 500;
 

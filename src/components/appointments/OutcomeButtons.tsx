@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { useMarkCompleted, useMarkNoShow } from '../../hooks/appointments/mutations';
 import type { ScheduleAppointment } from '../../services/schema.generated';
+import { formatParticipantName } from '../../utils/format/appointments';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
-import { formatParticipantName } from './appointmentFormat';
 
 export function OutcomeButtons({ appointment }: { appointment: ScheduleAppointment }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { formatParticipantName } from '../../utils/format/appointments';
 import { Avatar } from '../common/Avatar';
 import { SummaryRow } from '../common/SummaryRow';
-import { formatParticipantName } from './appointmentFormat';
 
 interface ParticipantRowProps {
   participant: { name: string } | null;

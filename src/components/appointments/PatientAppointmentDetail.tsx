@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getPhotoUri } from '../../hooks/doctors/queries';
 import type { DoctorSummary } from '../../services/schema.generated';
-import { formatMoney } from '../../utils/numberFormat';
+import { formatMoney } from '../../utils/format/numbers';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ClinicCard } from '../doctors/ClinicCard';

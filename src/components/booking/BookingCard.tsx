@@ -6,7 +6,7 @@ import { useCurrentRole } from '../../hooks/account/session';
 import { useBookSlot } from '../../hooks/appointments/booking';
 import { useAppointments } from '../../hooks/appointments/queries';
 import type { Appointment, Doctor, Slot } from '../../services/schema.generated';
-import { formatClinicDateTime } from '../../utils/dateFormat';
+import { formatClinicDateTime } from '../../utils/format/dates';
 import type { LocalDate } from '../../utils/localTime';
 import { showToast } from '../../utils/toast';
 import { IconText } from '../common/IconText';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Slot } from '../../services/schema.generated';
-import { formatTime } from '../../utils/dateFormat';
+import { formatTime } from '../../utils/format/dates';
 import { Button } from '../common/Button';
 
 export const SLOT_GUTTER = 4;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { timeOfDayValues, type Slot, type TimeOfDay } from '../../services/schema.generated';
-import { formatRelativeDate } from '../../utils/dateFormat';
+import { formatRelativeDate } from '../../utils/format/dates';
 import {
   getLocalDate,
   getWallClock,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatTimeZone } from '../../utils/dateFormat';
+import { formatTimeZone } from '../../utils/format/dates';
 import { differsFromPhoneTime, type Instant } from '../../utils/localTime';
 import { IconText } from '../common/IconText';
 

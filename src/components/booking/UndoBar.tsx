@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useCountdown } from '../../hooks/common/useCountdown';
 import type { Appointment } from '../../services/schema.generated';
 import { undoClosed } from '../../store/undoableBookingsSlice';
-import { formatClinicDateTime } from '../../utils/dateFormat';
+import { formatClinicDateTime } from '../../utils/format/dates';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';

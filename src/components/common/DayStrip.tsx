@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/format/dates';
 import { countDaysFromToday, type LocalDate } from '../../utils/localTime';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -3,7 +3,8 @@ import type { PairedDevice } from '../../bluetooth/types';
 import { useNow } from '../../hooks/common/useNow';
 import type { DeviceSync } from '../../hooks/devices/bluetooth';
 import { useUnpairDevice } from '../../hooks/devices/pairedDevices';
-import { formatAge } from '../../utils/readingFormat';
+import { formatDeviceKind } from '../../utils/format/devices';
+import { formatAge } from '../../utils/format/readings';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -11,7 +12,7 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { SummaryRow } from '../common/SummaryRow';
 import { Text } from '../common/Text';
-import { DEVICE_ICONS, formatDeviceKind } from './deviceFormat';
+import { DEVICE_ICONS } from './deviceIcons';
 import { SyncProgressView } from './SyncProgressView';
 import { SyncResultView } from './SyncResultView';
 

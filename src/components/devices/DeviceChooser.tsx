@@ -2,9 +2,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PairedDevice } from '../../bluetooth/types';
+import { formatDeviceKind } from '../../utils/format/devices';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { DEVICE_ICONS, formatDeviceKind } from './deviceFormat';
+import { DEVICE_ICONS } from './deviceIcons';
 
 interface DeviceChooserProps {
   devices: PairedDevice[];

@@ -9,7 +9,7 @@ import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
 import { SummaryRow } from '../common/SummaryRow';
 import { BluetoothErrorBanner } from './BluetoothErrorBanner';
-import { DEVICE_ICONS } from './deviceFormat';
+import { DEVICE_ICONS } from './deviceIcons';
 import { PendingStatus } from './PendingStatus';
 
 interface NearbyMeterCardProps {

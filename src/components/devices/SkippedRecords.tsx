@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { SyncSummary } from '../../bluetooth/types';
 import { colors, radius, spacing } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/account/session';
+import { formatSkippedRecords } from '../../utils/format/devices';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
-import { formatSkippedRecords } from './deviceFormat';
 
 const PAGE_SIZE = 8;
 

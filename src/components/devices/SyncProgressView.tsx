@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SyncProgress } from '../../bluetooth/types';
 import { colors, radius, spacing } from '../../constants/theme';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from '../../utils/format/numbers';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { PendingStatus } from './PendingStatus';

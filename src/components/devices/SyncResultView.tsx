@@ -3,11 +3,11 @@ import type { SyncResult } from '../../bluetooth/types';
 import { useCurrentUser } from '../../hooks/account/session';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useReadings } from '../../hooks/readings/queries';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatClockError, formatOtherCounts } from '../../utils/format/devices';
+import { formatNumber } from '../../utils/format/numbers';
 import { Banner } from '../common/Banner';
 import { ReadingRow } from '../readings/ReadingRow';
 import { BluetoothErrorBanner } from './BluetoothErrorBanner';
-import { formatClockError, formatOtherCounts } from './deviceFormat';
 import { SkippedRecords } from './SkippedRecords';
 
 export function SyncResultView({ result }: { result: SyncResult }) {

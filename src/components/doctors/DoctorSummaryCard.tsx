@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { getPhotoUri } from '../../hooks/doctors/queries';
 import type { Doctor } from '../../services/schema.generated';
-import { formatMoney } from '../../utils/numberFormat';
+import { formatDistance, formatPractice } from '../../utils/format/doctors';
+import { formatMoney } from '../../utils/format/numbers';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconText } from '../common/IconText';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { formatDistance, formatPractice } from './doctorFormat';
 import { RatingLabel } from './RatingLabel';
 
 export function DoctorSummaryCard({ doctor, distanceKm }: { doctor: Doctor; distanceKm?: number }) {

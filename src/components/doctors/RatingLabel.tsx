@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { DoctorSummary } from '../../services/schema.generated';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from '../../utils/format/numbers';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { DateTimePickerProps } from '../../adapters/dateTimePicker';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { formatDate, formatDateTime, formatTime } from '../../utils/dateFormat';
+import { formatDate, formatDateTime, formatTime } from '../../utils/format/dates';
 import { getLocalDate } from '../../utils/localTime';
 import { Touchable } from '../common/Touchable';
 import type { ControlledFieldProps } from './controlledField';

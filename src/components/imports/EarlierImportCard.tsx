@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useUndoImport } from '../../hooks/imports/fileImport';
 import type { Import } from '../../services/schema.generated';
-import { formatDateTime } from '../../utils/dateFormat';
-import { formatImportDates } from '../../utils/importFormat';
-import { formatReadingCount } from '../../utils/readingFormat';
+import { formatDateTime } from '../../utils/format/dates';
+import { formatImportDates } from '../../utils/format/imports';
+import { formatReadingCount } from '../../utils/format/readings';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconText } from '../common/IconText';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFileImport, type ImportAnswers, type ImportFile } from '../../hooks/imports/fileImport';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatReadingCount } from '../../utils/readingFormat';
+import { formatReadingCount } from '../../utils/format/readings';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from '../../utils/format/numbers';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';

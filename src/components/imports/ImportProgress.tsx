@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { radius } from '../../constants/theme';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from '../../utils/format/numbers';
 import { EmptyState } from '../common/EmptyState';
 import { Text } from '../common/Text';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUndoImport } from '../../hooks/imports/fileImport';
 import type { ImportResult } from '../../services/schema.generated';
-import { formatReadingCount } from '../../utils/readingFormat';
+import { formatReadingCount } from '../../utils/format/readings';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { EmptyState } from '../common/EmptyState';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ImportResult } from '../../services/schema.generated';
-import { formatImportDates } from '../../utils/importFormat';
-import { formatNumber } from '../../utils/numberFormat';
-import { formatReadingCount, formatUnit } from '../../utils/readingFormat';
+import { formatImportDates } from '../../utils/format/imports';
+import { formatNumber } from '../../utils/format/numbers';
+import { formatReadingCount, formatUnit } from '../../utils/format/readings';
 import { ListGroup } from '../common/ListGroup';
 import { ValueRow } from '../common/ValueRow';
 

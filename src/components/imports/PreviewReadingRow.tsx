@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { ImportPreviewReading } from '../../services/schema.generated';
-import { formatContext, formatReadingDateTime } from '../../utils/readingFormat';
+import { formatContext, formatReadingDateTime } from '../../utils/format/readings';
 import type { GlucoseUnits } from '../../utils/readingRules';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';

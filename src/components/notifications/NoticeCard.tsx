@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useOpenNotification } from '../../hooks/notifications/inbox';
 import type { Notice } from '../../hooks/notifications/notices';
 import { navigationRef } from '../../navigation/navigationRef';
-import { formatNotification } from '../../utils/notificationFormat';
+import { formatNotification } from '../../utils/format/notifications';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useTimeZoneAt } from '../../hooks/places/towns';
-import { formatTimeZone } from '../../utils/dateFormat';
+import { formatTimeZone } from '../../utils/format/dates';
 import type { Coordinates } from '../../utils/geography';
 import { Button } from '../common/Button';
 import { Touchable } from '../common/Touchable';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/account/session';
-import { formatValueWithUnit } from '../../utils/readingFormat';
+import { formatValueWithUnit } from '../../utils/format/readings';
 import { FLAG_THRESHOLDS, type Guidance } from '../../utils/readingRules';
 import { GuidanceSteps } from './GuidanceSteps';
 

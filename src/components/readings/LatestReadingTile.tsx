@@ -6,7 +6,7 @@ import { useIsCurrentUser } from '../../hooks/account/session';
 import { useNow } from '../../hooks/common/useNow';
 import { useLatestReading } from '../../hooks/readings/queries';
 import type { ReadingKind } from '../../services/schema.generated';
-import { formatAge } from '../../utils/readingFormat';
+import { formatAge } from '../../utils/format/readings';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';

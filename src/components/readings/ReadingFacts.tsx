@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/common/useNow';
 import type { Reading } from '../../services/schema.generated';
-import { formatAge, formatReadingDateTime } from '../../utils/readingFormat';
+import { formatAge, formatReadingDateTime } from '../../utils/format/readings';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';

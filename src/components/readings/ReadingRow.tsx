@@ -10,7 +10,7 @@ import {
   formatReadingDateTime,
   formatReadingTime,
   formatValueWithUnit,
-} from '../../utils/readingFormat';
+} from '../../utils/format/readings';
 import { Icon } from '../common/Icon';
 import { IconText } from '../common/IconText';
 import { IconTile } from '../common/IconTile';

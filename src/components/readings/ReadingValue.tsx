@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../hooks/account/session';
 import type { FlaggedValues } from '../../services/schema.generated';
-import { formatUnit, formatValue, getKind } from '../../utils/readingFormat';
+import { formatUnit, formatValue, getKind } from '../../utils/format/readings';
 import type { GlucoseUnits } from '../../utils/readingRules';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useUploadStatus } from '../../hooks/readings/uploadQueue';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from '../../utils/format/numbers';
 import { Banner } from '../common/Banner';
 
 export function UploadBanners() {

@@ -1,5 +1,5 @@
 import { buildReading } from '../../../test/factories/readings';
-import { formatValue } from '../../utils/readingFormat';
+import { formatValue } from '../../utils/format/readings';
 import {
   createReading,
   createReadingFormSchema,
@@ -111,7 +111,7 @@ it.each([
       );
 
       expect(reading.glucose_mgdl).toBeCloseTo(133.3184, 10);
-      expect(require('../../utils/readingFormat').formatValue(reading, 'mmol')).toBe(expected);
+      expect(require('../../utils/format/readings').formatValue(reading, 'mmol')).toBe(expected);
     });
   },
 );

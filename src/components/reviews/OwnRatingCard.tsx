@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRatingRemoval } from '../../hooks/appointments/ratings';
 import type { Rating } from '../../services/schema.generated';
 import { isBeforeDeadline } from '../../utils/appointmentState';
-import { formatDateTime } from '../../utils/dateFormat';
+import { formatDateTime } from '../../utils/format/dates';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../constants/theme';
 import type { Doctor } from '../../services/schema.generated';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from '../../utils/format/numbers';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
 import { SectionHeading } from '../common/SectionHeading';

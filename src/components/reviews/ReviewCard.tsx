@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Review } from '../../services/schema.generated';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/format/dates';
 import { getLocalDate } from '../../utils/localTime';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';

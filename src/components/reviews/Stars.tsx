@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from '../../utils/format/numbers';
 import { Icon, type IconName } from '../common/Icon';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];

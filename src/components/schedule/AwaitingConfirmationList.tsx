@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Appointment } from '../../services/schema.generated';
-import { formatClinicDateTime } from '../../utils/dateFormat';
+import { formatClinicDateTime } from '../../utils/format/dates';
 import { OutcomeButtons } from '../appointments/OutcomeButtons';
 import { ParticipantRow } from '../appointments/ParticipantRow';
 import { Button } from '../common/Button';

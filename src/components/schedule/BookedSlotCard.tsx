@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import type { ScheduleAppointment, Slot } from '../../services/schema.generated';
 import { getAppointmentPhase } from '../../utils/appointmentState';
-import { formatParticipantName, formatPatientFacts } from '../appointments/appointmentFormat';
+import { formatParticipantName, formatPatientFacts } from '../../utils/format/appointments';
 import { OutcomeButtons } from '../appointments/OutcomeButtons';
 import { PhaseBadge } from '../appointments/PhaseBadge';
 import { Card } from '../common/Card';

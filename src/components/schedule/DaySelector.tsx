@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import type { SlotsByDate } from '../../hooks/schedule/queries';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/format/dates';
+import { formatDayCaption } from '../../utils/format/schedule';
 import { getLocalDate, isInCurrentYear, type LocalDate } from '../../utils/localTime';
 import { Button } from '../common/Button';
 import { DayStrip } from '../common/DayStrip';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { formatDayCaption } from './scheduleFormat';
 import { ScheduleToolbar } from './ScheduleToolbar';
 
 interface DaySelectorProps {

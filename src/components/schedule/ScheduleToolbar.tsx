@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/format/dates';
 import { getLocalDate, type LocalDate } from '../../utils/localTime';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { ScheduleSlot } from '../../services/schema.generated';
-import { formatTime } from '../../utils/dateFormat';
+import { formatTime } from '../../utils/format/dates';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { BookedSlotCard } from './BookedSlotCard';

@@ -1,6 +1,6 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatTime } from '../../utils/dateFormat';
+import { formatTime } from '../../utils/format/dates';
 import { Banner } from '../common/Banner';
 import { getNoSlotsMessage, listDaySlots, type SlotsFormValues } from './slotsForm';
 

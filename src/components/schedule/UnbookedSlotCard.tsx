@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../constants/theme';
 import { useToggleSlotBlock } from '../../hooks/schedule/mutations';
 import type { ScheduleSlot } from '../../services/schema.generated';
-import { formatDuration } from '../appointments/appointmentFormat';
+import { formatDuration } from '../../utils/format/appointments';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';

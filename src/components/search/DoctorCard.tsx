@@ -6,16 +6,16 @@ import { colors, radius, spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/common/useNow';
 import { getPhotoUri } from '../../hooks/doctors/queries';
 import type { DoctorSearchResult } from '../../services/schema.generated';
-import { formatClinicDateTime } from '../../utils/dateFormat';
+import { formatClinicDateTime } from '../../utils/format/dates';
+import { formatDistance, formatPractice } from '../../utils/format/doctors';
+import { formatMoney } from '../../utils/format/numbers';
 import { getLocalDate } from '../../utils/localTime';
-import { formatMoney } from '../../utils/numberFormat';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconText } from '../common/IconText';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { formatDistance, formatPractice } from '../doctors/doctorFormat';
 import { RatingLabel } from '../doctors/RatingLabel';
 
 export const DoctorCard = memo(function DoctorCard({ doctor }: { doctor: DoctorSearchResult }) {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { DoctorSearchParams } from '../../hooks/doctors/queries';
 import { timeOfDayValues } from '../../services/schema.generated';
-import { formatRelativeDate } from '../../utils/dateFormat';
+import { formatRelativeDate } from '../../utils/format/dates';
 import { listDatesFromToday } from '../../utils/localTime';
 import { getPlaceTimeZone, type Place } from '../../utils/place';
 import { BOOKING_WINDOW_DAYS } from '../booking/SlotGrid';

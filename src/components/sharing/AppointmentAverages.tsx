@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../constants/theme';
 import type { Averages } from '../../services/schema.generated';
-import { getKind } from '../../utils/readingFormat';
+import { getKind } from '../../utils/format/readings';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShareWithDoctor } from '../../hooks/sharing/grants';
 import type { Appointment } from '../../services/schema.generated';
+import { formatScope } from '../../utils/format/sharing';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { ScopeSheet } from './ScopeSheet';
-import { formatScope } from './sharingFormat';
 
 interface AppointmentSharingCardProps {
   appointment: Appointment;

@@ -6,7 +6,8 @@ import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { getPhotoUri } from '../../hooks/doctors/queries';
 import { useChangeScope, useRevokeGrant } from '../../hooks/sharing/grants';
 import type { Grant } from '../../services/schema.generated';
-import { formatAge } from '../../utils/readingFormat';
+import { formatAge } from '../../utils/format/readings';
+import { formatScope } from '../../utils/format/sharing';
 import { showErrorToast } from '../../utils/toast';
 import { ParticipantRow } from '../appointments/ParticipantRow';
 import { Button } from '../common/Button';
@@ -15,7 +16,6 @@ import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { IconText } from '../common/IconText';
 import { ScopeSheet } from './ScopeSheet';
-import { formatScope } from './sharingFormat';
 
 function ChangeScopeButton({ grant }: { grant: Grant }) {
   const { t } = useTranslation();

@@ -5,14 +5,14 @@ import { colors, radius, spacing } from '../../constants/theme';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { useCancelInvite } from '../../hooks/sharing/invites';
 import type { Invite } from '../../services/schema.generated';
-import { formatDateTime } from '../../utils/dateFormat';
+import { formatDateTime } from '../../utils/format/dates';
+import { formatInviteMessage, formatInviteSummary } from '../../utils/format/sharing';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
-import { formatInviteMessage, formatInviteSummary } from './sharingFormat';
 
 function CodeTiles({ code }: { code: string }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invite } from '../../services/schema.generated';
+import { formatInviteSummary } from '../../utils/format/sharing';
+import { Icon } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { Icon } from '../common/Icon';
 import { InviteCard } from './InviteCard';
-import { formatInviteSummary } from './sharingFormat';
 
 /** Lists the invites with one of them expanded, by default the first. */
 export function OpenInvites({ invites }: { invites: Invite[] }) {

@@ -3,7 +3,7 @@ import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 import { colors, fonts } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/account/session';
 import type { ReadingKind, Trend } from '../../services/schema.generated';
-import { formatQuantity } from '../../utils/readingFormat';
+import { formatQuantity } from '../../utils/format/readings';
 import { SERIES_BY_KIND, VALUE_TICKS, type Scales } from './chartData';
 import { getTimeTicks } from './timeTicks';
 

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../hooks/account/session';
 import type { ReadingStatistics, TrendRange } from '../../services/schema.generated';
-import { formatContext, formatReadingDateTime, formatValue } from '../../utils/readingFormat';
+import { formatContext, formatReadingDateTime, formatValue } from '../../utils/format/readings';
+import { formatBucketDates } from '../../utils/format/trends';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { FlagBadge } from '../readings/FlagBadge';
 import { ReadingValue } from '../readings/ReadingValue';
 import { getItemValues, isBucket, type TrendItem } from './chartData';
-import { formatBucketDates } from './trendFormat';
 
 interface ChartReadoutProps {
   statistics: ReadingStatistics;

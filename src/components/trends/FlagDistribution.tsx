@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { flagValues, type ReadingStatistics } from '../../services/schema.generated';
-import { formatNumber } from '../../utils/numberFormat';
-import { formatReadingCount } from '../../utils/readingFormat';
+import { formatNumber } from '../../utils/format/numbers';
+import { formatReadingCount } from '../../utils/format/readings';
+import { formatNormalShare } from '../../utils/format/trends';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { FLAG_APPEARANCE } from '../readings/readingAppearance';
 import { LegendItem } from './LegendItem';
-import { formatNormalShare } from './trendFormat';
 
 /** The share of normal readings, above a bar that is divided by flag. */
 export function FlagDistribution({ statistics }: { statistics: ReadingStatistics }) {

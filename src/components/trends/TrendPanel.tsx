@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser, useIsCurrentUser } from '../../hooks/account/session';
 import type { ReadingKind, Trend, TrendRange } from '../../services/schema.generated';
+import { formatChartSummary } from '../../utils/format/trends';
 import { EmptyState } from '../common/EmptyState';
 import type { TrendItem } from './chartData';
 import { ChartLegend } from './ChartLegend';
 import { ChartReadout } from './ChartReadout';
 import { TrendChart } from './TrendChart';
-import { formatChartSummary } from './trendFormat';
 
 interface TrendPanelProps {
   patientId: string;

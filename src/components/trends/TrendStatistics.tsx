@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/account/session';
 import type { ReadingKind, ReadingStatistics } from '../../services/schema.generated';
-import { formatNumber } from '../../utils/numberFormat';
-import { formatQuantity, formatUnit } from '../../utils/readingFormat';
+import { formatNumber } from '../../utils/format/numbers';
+import { formatQuantity, formatUnit } from '../../utils/format/readings';
 import { ListGroup } from '../common/ListGroup';
 import { ValueRow } from '../common/ValueRow';
 import { ReadingValue, ValueWithUnit } from '../readings/ReadingValue';

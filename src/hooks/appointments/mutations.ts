@@ -5,7 +5,7 @@ import {
   markNoShow,
   rescheduleAppointment,
 } from '../../services/appointments';
-import { formatClinicDateTime } from '../../utils/dateFormat';
+import { formatClinicDateTime } from '../../utils/format/dates';
 import { showErrorToast } from '../../utils/toast';
 import { showBookingError } from './booking';
 import { useSchedulingMutation } from './schedulingMutation';

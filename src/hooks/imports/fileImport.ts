@@ -17,8 +17,8 @@ import {
 import { readingKeys } from '../../store/readingCache';
 import { uploadQueue } from '../../store/uploadQueue/thunks';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { formatReadingCount } from '../../utils/format/readings';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { formatReadingCount } from '../../utils/readingFormat';
 import { showErrorToast, showToast, type ToastContent } from '../../utils/toast';
 import { useCurrentUser } from '../account/session';
 import { FIRST_CURSOR, selectItems } from '../common/pagination';

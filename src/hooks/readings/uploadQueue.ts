@@ -11,7 +11,7 @@ import {
 } from '../../store/uploadQueue/selectors';
 import { enqueueOperations, uploadQueue } from '../../store/uploadQueue/thunks';
 import type { Operation, ReadingEntry } from '../../store/uploadQueue/types';
-import { formatReadingDateTime, formatValueWithUnit } from '../../utils/readingFormat';
+import { formatReadingDateTime, formatValueWithUnit } from '../../utils/format/readings';
 import { showToast } from '../../utils/toast';
 import { useCurrentUser, useIsCurrentUser } from '../account/session';
 import { useAppDispatch, useAppSelector } from '../common/store';

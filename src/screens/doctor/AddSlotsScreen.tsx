@@ -11,7 +11,6 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { MultipleChoiceField } from '../../components/forms/MultipleChoiceField';
-import { formatWeekday } from '../../components/schedule/scheduleFormat';
 import {
   convertToRuleInput,
   createSlotsFormSchema,
@@ -28,6 +27,7 @@ import { useNow } from '../../hooks/common/useNow';
 import { useCreateRecurrenceRule, useCreateSlots } from '../../hooks/schedule/mutations';
 import { useOwnDoctorProfile } from '../../hooks/schedule/queries';
 import type { ScreenProps } from '../../navigation/types';
+import { formatWeekday } from '../../utils/format/schedule';
 import { getLocalDate } from '../../utils/localTime';
 
 export function AddSlotsScreen({ route, navigation }: ScreenProps<'AddSlots'>) {

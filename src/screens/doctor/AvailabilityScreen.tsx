@@ -8,15 +8,11 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { StaleDataBanner } from '../../components/common/StaleDataBanner';
 import { AvailabilityCard } from '../../components/schedule/AvailabilityCard';
 import { RemoveButton } from '../../components/schedule/RemoveButton';
-import {
-  formatAbsenceDates,
-  formatRuleHours,
-  formatWeekdays,
-} from '../../components/schedule/scheduleFormat';
 import { useNow } from '../../hooks/common/useNow';
 import { useAvailability, useOwnDoctorProfile } from '../../hooks/schedule/queries';
 import type { ScreenProps } from '../../navigation/types';
 import type { Absence, RecurrenceRule } from '../../services/schema.generated';
+import { formatAbsenceDates, formatRuleHours, formatWeekdays } from '../../utils/format/schedule';
 
 function RuleRow({ rule }: { rule: RecurrenceRule }) {
   const { t } = useTranslation();

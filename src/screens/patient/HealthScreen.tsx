@@ -16,7 +16,7 @@ import { useOverviewPreload } from '../../hooks/readings/queries';
 import { useSharedPatients } from '../../hooks/sharing/patients';
 import type { ScreenProps } from '../../navigation/types';
 import { readingKindValues } from '../../services/schema.generated';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/format/dates';
 import { getLocalDate } from '../../utils/localTime';
 
 export function HealthScreen({ navigation }: ScreenProps<'Health'>) {

@@ -18,7 +18,7 @@ import { useFreeSlots } from '../../hooks/doctors/queries';
 import type { ScreenProps } from '../../navigation/types';
 import type { Appointment, Slot } from '../../services/schema.generated';
 import { isBeforeDeadline } from '../../utils/appointmentState';
-import { formatClinicDateTime } from '../../utils/dateFormat';
+import { formatClinicDateTime } from '../../utils/format/dates';
 import { getLocalDate } from '../../utils/localTime';
 
 export function RescheduleScreen({ route, navigation }: ScreenProps<'Reschedule'>) {

@@ -8,9 +8,9 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { NotificationPermissionCard } from '../../components/notifications/NotificationPermissionCard';
 import { InviteCodeForm } from '../../components/sharing/InviteCodeForm';
-import { formatScope } from '../../components/sharing/sharingFormat';
 import type { ScreenProps } from '../../navigation/types';
 import type { Grant } from '../../services/schema.generated';
+import { formatScope } from '../../utils/format/sharing';
 
 export function AcceptInviteScreen({ navigation }: ScreenProps<'AcceptInvite'>) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { Invite, Scope } from '../../services/schema.generated';
-import { formatDate, formatTime } from '../../utils/dateFormat';
-import { getLocalDate } from '../../utils/localTime';
+import { getLocalDate } from '../localTime';
+import { formatDate, formatTime } from './dates';
 
 /** Returns text such as "glucose only". */
 export function formatScope(scope: Scope): string {

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import type { Absence, RecurrenceRule, ScheduleSlot } from '../../services/schema.generated';
-import { isBookable } from '../../utils/appointmentState';
-import { formatDate, formatRelativeDate, formatTime } from '../../utils/dateFormat';
-import { addLocalDays } from '../../utils/localTime';
+import { isBookable } from '../appointmentState';
+import { addLocalDays } from '../localTime';
+import { formatDate, formatRelativeDate, formatTime } from './dates';
 
 const REFERENCE_MONDAY = '2024-01-01';
 

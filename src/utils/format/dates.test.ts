@@ -1,4 +1,4 @@
-import { formatDateTime } from './dateFormat';
+import { formatDateTime } from './dates';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-02-01T15:10:00Z') });
@@ -23,11 +23,11 @@ it.each([
   'formats a time in %s with uses24hourClock %s as %s',
   (languageTag, uses24hourClock, expected) => {
     jest.isolateModules(() => {
-      jest.doMock('./locale', () => ({
+      jest.doMock('../locale', () => ({
         phoneLocale: { languageTag },
         phoneCalendar: { uses24hourClock },
       }));
-      const { formatTime } = require('./dateFormat');
+      const { formatTime } = require('./dates');
 
       expect(formatTime('2027-02-01T15:10Z', 0).replace(/\s/g, ' ')).toBe(expected);
     });

@@ -5,10 +5,10 @@ import type {
   TrendBucket,
   TrendRange,
 } from '../../services/schema.generated';
-import { formatDate, formatRelativeDate } from '../../utils/dateFormat';
-import { formatNumber } from '../../utils/numberFormat';
-import { formatReadingCount, formatValue, formatValueWithUnit } from '../../utils/readingFormat';
-import type { GlucoseUnits } from '../../utils/readingRules';
+import type { GlucoseUnits } from '../readingRules';
+import { formatDate, formatRelativeDate } from './dates';
+import { formatNumber } from './numbers';
+import { formatReadingCount, formatValue, formatValueWithUnit } from './readings';
 
 export function formatBucketDates({ start_date, end_date }: TrendBucket): string {
   return start_date === end_date

@@ -1,5 +1,5 @@
-import type { Import } from '../services/schema.generated';
-import { formatDate } from './dateFormat';
+import type { Import } from '../../services/schema.generated';
+import { formatDate } from './dates';
 
 /** Returns "Mar 4, 2025 – Mar 14, 2025", or one date if both are equal. */
 export function formatImportDates(totals: Pick<Import, 'first_date' | 'last_date'>): string {

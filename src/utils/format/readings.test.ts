@@ -1,4 +1,4 @@
-import { formatAge } from './readingFormat';
+import { formatAge } from './readings';
 
 it.each([
   ['2027-02-01T12:05Z', 'Just now'],

@@ -1,13 +1,10 @@
 import { formatDistanceStrict, minutesToMilliseconds } from 'date-fns';
 import { t } from 'i18next';
 import type { PairedDevice, SyncSummary } from '../../bluetooth/types';
-import { formatDateTime } from '../../utils/dateFormat';
-import { formatNumber } from '../../utils/numberFormat';
-import { formatValueWithUnit } from '../../utils/readingFormat';
-import type { GlucoseUnits } from '../../utils/readingRules';
-import { KIND_ICONS } from '../readings/readingAppearance';
-
-export const DEVICE_ICONS = { glucometer: KIND_ICONS.glucose, bp_monitor: KIND_ICONS.bp };
+import type { GlucoseUnits } from '../readingRules';
+import { formatDateTime } from './dates';
+import { formatNumber } from './numbers';
+import { formatValueWithUnit } from './readings';
 
 /** Records with any other skip reason are listed individually. */
 const COUNTED_SKIP_REASONS = [

@@ -1,12 +1,12 @@
-import { buildDoctorUser, buildPatient } from '../../test/factories/accounts';
+import { buildDoctorUser, buildPatient } from '../../../test/factories/accounts';
 import {
   buildAlert,
   buildAppointmentNotification,
   buildCancellation,
   buildNotification,
   buildSummary,
-} from '../../test/factories/notifications';
-import { formatNotification } from './notificationFormat';
+} from '../../../test/factories/notifications';
+import { formatNotification } from './notifications';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-02-01T15:10:00Z') });

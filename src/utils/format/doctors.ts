@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { DoctorSummary } from '../../services/schema.generated';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from './numbers';
 
 export function formatPractice(doctor: DoctorSummary): string {
   return `${t(`specialties.${doctor.specialty}`)} · ${doctor.clinic_name}`;

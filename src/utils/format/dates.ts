@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { phoneCalendar, phoneLocale } from './locale';
+import { phoneCalendar, phoneLocale } from '../locale';
 import {
   countDaysFromToday,
   differsFromPhoneTime,
@@ -9,7 +9,7 @@ import {
   type Instant,
   type LocalDate,
   type TimeZone,
-} from './localTime';
+} from '../localTime';
 
 // Every format works in UTC on a wall-clock Date, so one instance serves all time zones.
 // Constructing an Intl format is slow on Hermes.

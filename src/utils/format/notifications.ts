@@ -6,9 +6,9 @@ import type {
   ReadingAlertNotification,
   ReadingSummaryNotification,
   User,
-} from '../services/schema.generated';
-import { formatClinicDateTime } from './dateFormat';
-import { formatReadingDateTime, formatValueWithUnit } from './readingFormat';
+} from '../../services/schema.generated';
+import { formatClinicDateTime } from './dates';
+import { formatReadingDateTime, formatValueWithUnit } from './readings';
 
 const MAX_LISTED_READINGS = 3;
 

@@ -1,4 +1,4 @@
-import { phoneLocale } from './locale';
+import { phoneLocale } from '../locale';
 
 // Constructing an Intl format is slow on Hermes.
 const formatCache = new Map<string, Intl.NumberFormat>();

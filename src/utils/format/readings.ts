@@ -5,11 +5,11 @@ import {
   millisecondsInMinute,
 } from 'date-fns/constants';
 import { t } from 'i18next';
-import type { Reading, ReadingKind } from '../services/schema.generated';
-import { formatDateTime, formatTime } from './dateFormat';
-import { differsFromPhoneTime, type Instant } from './localTime';
-import { formatNumber } from './numberFormat';
-import { convertFromMgdl, type GlucoseUnits } from './readingRules';
+import type { Reading, ReadingKind } from '../../services/schema.generated';
+import { differsFromPhoneTime, type Instant } from '../localTime';
+import { convertFromMgdl, type GlucoseUnits } from '../readingRules';
+import { formatDateTime, formatTime } from './dates';
+import { formatNumber } from './numbers';
 
 /** The values of a reading, an alert or an aggregate. */
 type Values = Partial<Pick<Reading, 'glucose_mgdl' | 'systolic' | 'diastolic'>>;

@@ -1,8 +1,8 @@
 import { differenceInMinutes } from 'date-fns';
 import { t } from 'i18next';
 import type { Appointment, PatientSummary, SlotInput } from '../../services/schema.generated';
-import { formatTime, formatTimeZone } from '../../utils/dateFormat';
-import { differsFromPhoneTime } from '../../utils/localTime';
+import { differsFromPhoneTime } from '../localTime';
+import { formatTime, formatTimeZone } from './dates';
 
 /** `participant` is null after the account was deleted. */
 export function formatParticipantName(participant: { name: string } | null): string {
