@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUndoImport } from '../../hooks/imports/fileImport';
+import { useUndoImport } from '../../hooks/imports/history';
 import type { Import } from '../../services/schema.generated';
 import { formatDateTime } from '../../utils/format/dates';
 import { formatImportDates } from '../../utils/format/imports';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useUndoImport } from '../../hooks/imports/fileImport';
+import { useUndoImport } from '../../hooks/imports/history';
 import type { ImportResult } from '../../services/schema.generated';
 import { formatReadingCount } from '../../utils/format/readings';
 import { Button } from '../common/Button';

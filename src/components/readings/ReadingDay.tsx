@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser, useIsCurrentUser } from '../../hooks/account/session';
-import { useDeleteReading } from '../../hooks/readings/uploadQueue';
+import { useDeleteReading } from '../../hooks/readings/deletion';
 import type { Reading } from '../../services/schema.generated';
 import { formatRelativeDate } from '../../utils/format/dates';
 import { formatValueWithUnit } from '../../utils/format/readings';

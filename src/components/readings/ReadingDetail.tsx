@@ -4,9 +4,11 @@ import { useReading } from '../../hooks/readings/queries';
 import type { ReadingKind } from '../../services/schema.generated';
 import { EmptyState } from '../common/EmptyState';
 import { QueryPlaceholder } from '../common/QueryContent';
-import { ReadingActions, ReadingUploadStatus } from './ReadingActions';
-import { ReadingFacts, ReadingSummary } from './ReadingFacts';
+import { ReadingActions } from './ReadingActions';
+import { ReadingFacts } from './ReadingFacts';
 import { ReadingGuidance } from './ReadingGuidance';
+import { ReadingSummary } from './ReadingSummary';
+import { ReadingUploadStatus } from './ReadingUploadStatus';
 
 interface ReadingDetailProps {
   patientId: string;

@@ -1,38 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
-import { useNow } from '../../hooks/common/useNow';
 import type { Reading } from '../../services/schema.generated';
-import { formatAge, formatReadingDateTime } from '../../utils/format/readings';
-import { Card } from '../common/Card';
-import { IconTile } from '../common/IconTile';
+import { formatReadingDateTime } from '../../utils/format/readings';
 import { ListGroup } from '../common/ListGroup';
 import { Text } from '../common/Text';
 import { ValueRow } from '../common/ValueRow';
-import { FlagBadge } from './FlagBadge';
-import { FLAG_APPEARANCE, KIND_ICONS } from './readingAppearance';
-import { ReadingValue } from './ReadingValue';
-
-export function ReadingSummary({ reading }: { reading: Reading }) {
-  const { t } = useTranslation();
-  const now = useNow();
-
-  return (
-    <Card style={styles.summary}>
-      <IconTile
-        icon={KIND_ICONS[reading.kind]}
-        tone={FLAG_APPEARANCE[reading.flag].tone}
-        size={52}
-      />
-      <Text
-        color="secondaryText"
-        isCentered
-      >{`${t(`readings.kinds.${reading.kind}`)} · ${formatAge(reading.measured_at, now)}`}</Text>
-      <ReadingValue values={reading} />
-      <FlagBadge flag={reading.flag} />
-    </Card>
-  );
-}
 
 export function ReadingFacts({ reading, isOwner }: { reading: Reading; isOwner: boolean }) {
   const { t } = useTranslation();
@@ -70,11 +42,5 @@ export function ReadingFacts({ reading, isOwner }: { reading: Reading; isOwner: 
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xl,
-  },
   note: { width: '100%' },
 });

@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { BluetoothState } from '../../adapters/bluetooth';
 import type { ConnectOptions } from '../../bluetooth/connectToDevice';
 import { pairMeter } from '../../bluetooth/pairMeter';
@@ -10,6 +9,7 @@ import { syncDevice } from '../../store/devices/syncDevice';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { useCurrentUser } from '../account/session';
 import { useAppDispatch } from '../common/store';
+import { useAbortableMutation } from '../common/useAbortableMutation';
 
 /** Requests the permission and then follows the state, which is undefined during the prompt. */
 export function useBluetoothState(): BluetoothState | undefined {
@@ -26,23 +26,6 @@ export function useBluetoothState(): BluetoothState | undefined {
   );
 
   return state;
-}
-
-/** A mutation whose signal aborts on `cancel`, on the next call and on unmount. */
-function useAbortableMutation<Result, Input = void>(
-  runTask: (signal: AbortSignal, input: Input) => Promise<Result>,
-) {
-  const controllerRef = useRef<AbortController>(undefined);
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  const mutation = useMutation({
-    mutationFn: (input: Input) => {
-      controllerRef.current?.abort();
-      controllerRef.current = new AbortController();
-      return runTask(controllerRef.current.signal, input);
-    },
-  });
-  return { ...mutation, cancel: () => controllerRef.current?.abort() };
 }
 
 /** Starts a scan on mount. `meters` grows as they are found. */

@@ -1,57 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { useConfirmation } from '../../contexts/ConfirmationContext';
-import { getFailureCode } from '../../services/ApiError';
 import {
-  deleteImport,
-  fetchImports,
   MAX_IMPORT_BYTES,
   uploadImportFile,
   type ImportAnswers,
   type ImportFile,
   type UploadOptions,
 } from '../../services/imports';
-import { readingKeys } from '../../store/readingCache';
 import { uploadQueue } from '../../store/uploadQueue/thunks';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatReadingCount } from '../../utils/format/readings';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { showErrorToast, showToast, type ToastContent } from '../../utils/toast';
-import { useCurrentUser } from '../account/session';
-import { FIRST_CURSOR, selectItems } from '../common/pagination';
+import { showToast, type ToastContent } from '../../utils/toast';
 import { useAppDispatch } from '../common/store';
+import { useInvalidateImportedData } from './history';
 
 export type { ImportAnswers, ImportFile };
-
-const IMPORTS_KEY = ['imports'];
-
-export function useImports() {
-  return useInfiniteQuery({
-    queryKey: IMPORTS_KEY,
-    queryFn: ({ pageParam, signal }) => fetchImports(pageParam, signal),
-    initialPageParam: FIRST_CURSOR,
-    getNextPageParam: (page) => page.next_cursor,
-    select: selectItems,
-  });
-}
 
 export function usePickCsvFile() {
   const { csvPicker } = useAdapters();
   return useMutation({ mutationFn: () => csvPicker.pickFile(MAX_IMPORT_BYTES), gcTime: 0 });
-}
-
-function useInvalidateImportedData() {
-  const queryClient = useQueryClient();
-  const userId = useCurrentUser().id;
-
-  return () =>
-    Promise.all([
-      queryClient.invalidateQueries({ queryKey: IMPORTS_KEY }),
-      queryClient.invalidateQueries({ queryKey: readingKeys.forPatient(userId) }),
-    ]);
 }
 
 /** Previews and imports `file`, which must not change while the caller is mounted. */
@@ -102,41 +73,4 @@ export function useFileImport(file: ImportFile, answers: ImportAnswers) {
   });
 
   return { previewQuery, importMutation, uploadedFraction };
-}
-
-/** A 404 means that an earlier request has already deleted the import. */
-function ignoreNotFound(error: unknown): void {
-  if (getFailureCode(error) !== 'not_found') {
-    throw error;
-  }
-}
-
-/** `requestUndo` asks for confirmation before it deletes the import's readings. */
-export function useUndoImport(importId: string, readingCount: number, onUndone?: () => void) {
-  const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const invalidateImportedData = useInvalidateImportedData();
-  const readings = formatReadingCount(readingCount);
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => deleteImport(importId).catch(ignoreNotFound),
-    onSuccess: async () => {
-      await invalidateImportedData();
-      showToast({ tone: 'success', title: t('imports.undo.done', { readings }) });
-    },
-    onError: showErrorToast,
-  });
-
-  async function requestUndo() {
-    const isConfirmed = await requestConfirmation({
-      title: t('imports.undo.title'),
-      message: t('imports.undo.message', { readings }),
-      confirmLabel: t('imports.undo.confirm', { readings }),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      mutate(undefined, { onSuccess: onUndone });
-    }
-  }
-
-  return { requestUndo, isPending };
 }

@@ -1,8 +1,5 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../contexts/ConfirmationContext';
-import type { Reading } from '../../services/schema.generated';
 import {
   selectCurrentEntries,
   selectPendingEntries,
@@ -11,19 +8,15 @@ import {
 } from '../../store/uploadQueue/selectors';
 import { enqueueOperations, uploadQueue } from '../../store/uploadQueue/thunks';
 import type { Operation, ReadingEntry } from '../../store/uploadQueue/types';
-import { formatReadingDateTime, formatValueWithUnit } from '../../utils/format/readings';
 import { showToast } from '../../utils/toast';
 import { useCurrentUser, useIsCurrentUser } from '../account/session';
 import { useAppDispatch, useAppSelector } from '../common/store';
+import { useIsInForeground } from '../common/useIsInForeground';
 import { useIsOnline } from '../common/useIsOnline';
 
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const NO_ENTRIES = new Map<string, ReadingEntry>();
-
-function subscribeToFocus(listener: () => void) {
-  return focusManager.subscribe(listener);
-}
 
 /** Uploads with exponential backoff, which restarts on an append, a reconnect or a change of focus. */
 export function useAutomaticUpload(): void {
@@ -31,7 +24,7 @@ export function useAutomaticUpload(): void {
   const hasPendingEntries = useAppSelector((state) => selectPendingEntries(state).length > 0);
   const appendCount = useAppSelector((state) => state.uploadQueue.appendCount);
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     if (!hasPendingEntries) {
@@ -89,30 +82,5 @@ export function useEnqueueOperation() {
       });
       return false;
     }
-  };
-}
-
-/** Returns a function that asks for confirmation and resolves to whether the reading was deleted. */
-export function useDeleteReading() {
-  const { t } = useTranslation();
-  const { units } = useCurrentUser();
-  const requestConfirmation = useConfirmation();
-  const enqueueOperation = useEnqueueOperation();
-
-  return async (reading: Reading): Promise<boolean> => {
-    const isConfirmed = await requestConfirmation({
-      title: t('readings.deletion.title'),
-      message: t('readings.deletion.message', {
-        value: formatValueWithUnit(reading, units),
-        time: formatReadingDateTime(reading, true),
-      }),
-      confirmLabel: t('readings.deletion.confirm'),
-      isDestructive: true,
-    });
-    const isDeleted = isConfirmed && (await enqueueOperation({ type: 'deleteReading', reading }));
-    if (isDeleted) {
-      showToast({ tone: 'success', title: t('readings.deletion.done') });
-    }
-    return isDeleted;
   };
 }

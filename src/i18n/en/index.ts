@@ -6,15 +6,18 @@ import { common } from './common';
 import { devices } from './devices';
 import { doctor } from './doctor';
 import { errors } from './errors';
+import { guidance } from './guidance';
 import { imports } from './imports';
 import { notifications } from './notifications';
+import { place } from './place';
 import { profile } from './profile';
-import { guidance, readings, trends } from './readings';
+import { readings } from './readings';
 import { report } from './report';
 import { schedule } from './schedule';
-import { place, search } from './search';
+import { search } from './search';
 import { sharing } from './sharing';
 import { specialties } from './specialties';
+import { trends } from './trends';
 
 export const en = {
   account,

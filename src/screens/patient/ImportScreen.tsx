@@ -8,7 +8,8 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { EarlierImportCard } from '../../components/imports/EarlierImportCard';
 import { FileImport } from '../../components/imports/FileImport';
 import { ImportIntro } from '../../components/imports/ImportIntro';
-import { useImports, usePickCsvFile } from '../../hooks/imports/fileImport';
+import { usePickCsvFile } from '../../hooks/imports/fileImport';
+import { useImports } from '../../hooks/imports/history';
 
 export function ImportScreen() {
   const { t } = useTranslation();

@@ -1,0 +1,21 @@
+export const trends = {
+  ranges: { '7d': '7 days', '30d': '30 days', '90d': '90 days', all: 'All time' },
+  periods: { '7d': 'last 7 days', '30d': 'last 30 days', '90d': 'last 90 days', all: 'all time' },
+  average: 'Average, {{period}}',
+  singleReading: 'One reading',
+  showAverage: 'Show the average',
+  empty: 'Nothing in this period',
+  emptyHint: 'Choose a longer one to see earlier readings.',
+  waitingHint: 'The chart updates after the upload',
+  touchHint: 'Touch the chart to read a value',
+  normalBand: { glucose: 'Normal non-fasting range', bp: 'Normal range' },
+  range: 'Lowest to highest',
+  extremes: 'Lowest {{min}} · highest {{max}}',
+  summary:
+    '{{kind}} chart, {{period}}. {{readings}}. Average {{mean}}, lowest {{min}}, highest {{max}}.',
+  percent: '{{value}}%',
+  normalShare: '{{share}} normal',
+  flagCount: '{{flag}} {{countText}}',
+  seriesRange: '{{series}} range',
+  groupAverage: '{{group}} average',
+} as const;
