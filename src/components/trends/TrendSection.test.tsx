@@ -120,7 +120,12 @@ it('summarizes the chart for screen readers', async () => {
   expect(screen.getByRole('img', { name })).toBeVisible();
 });
 
-it('shows the range, the averages by group, and a share that does not round up to 100%', async () => {
+it.each([
+  ['a share that does not round up to 100%', '99% normal'],
+  ['the range', '64–110'],
+  ['the name of a group', 'Fasting average'],
+  ['the rounded average of a group', '97'],
+])('shows %s', async (_description, expectedText) => {
   const reading = buildReading();
   const statistics = buildStatistics(reading, {
     reading_count: 1000,
@@ -131,9 +136,7 @@ it('shows the range, the averages by group, and a share that does not round up t
 
   await renderChart(reading, { statistics });
 
-  for (const text of ['99% normal', '64–110', 'Fasting average', '97']) {
-    expect(screen.getByText(text)).toBeVisible();
-  }
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 it.each([

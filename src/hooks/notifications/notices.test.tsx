@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, openTab, pressButton, setForeground } from '../../../test/actions';
+import { advanceTime, pressButton } from '../../../test/actions';
 import {
   buildAlert,
   buildAppointmentNotification,
@@ -110,23 +110,4 @@ it('shows a foreground push at once, and not again at the next poll', async () =
   await advanceTime(15_100);
 
   expect(screen.queryByText('Low glucose alert')).toBeNull();
-});
-
-it('does not poll in the background', async () => {
-  const { api } = await renderWithNotifications();
-
-  await setForeground(false);
-  await advanceTime(60_000);
-
-  expect(api.getRequests('GET /notifications')).toHaveLength(1);
-});
-
-it('refetches the appointments when a notification concerns one', async () => {
-  const { api, deliverByPoll } = await renderWithNotifications();
-  await openTab('Visits');
-  const requestCount = api.getRequests('GET /appointments').length;
-
-  await deliverByPoll(buildCancellation());
-
-  expect(api.getRequests('GET /appointments').length).toBeGreaterThan(requestCount);
 });

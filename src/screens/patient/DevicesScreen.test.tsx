@@ -9,12 +9,17 @@ import { navigationRef } from '../../navigation/navigationRef';
 const SCAN_DURATION_MS = 15_000;
 
 describe('Bluetooth state', () => {
-  it('explains a denied permission and opens the system settings', async () => {
+  it('explains a denied permission', async () => {
+    await renderDevices({ state: 'denied' });
+
+    expect(screen.getByText(/needs Bluetooth only to find your meter/)).toBeVisible();
+  });
+
+  it('opens the system settings after a denial', async () => {
     const { adapters } = await renderDevices({ state: 'denied' });
 
     await pressButton('Open settings');
 
-    expect(screen.getByText(/needs Bluetooth only to find your meter/)).toBeVisible();
     expect(adapters.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 

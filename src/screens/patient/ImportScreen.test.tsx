@@ -68,17 +68,19 @@ describe('file selection', () => {
 });
 
 describe('preview', () => {
-  it('shows the totals, the first readings in the unit of the file, and skipped rows', async () => {
+  it.each([
+    ['the total of a kind', '1,200 readings in mmol/L'],
+    ['the date range', 'Mar 4, 2025 – Mar 14, 2026'],
+    ['a reading in the unit of the file', '6.1'],
+    ['a skipped row', 'Row 7'],
+    ['the number of further skipped rows', 'And 2 more'],
+  ])('shows %s', async (_description, expectedText) => {
     const skipped = { skipped_count: 3, skipped_rows: [{ line: 7, reason: 'No reading' }] };
     await renderImport({ importPreview: buildImportPreview(skipped) });
 
     await pressButton('Choose CSV file');
 
-    expect(screen.getByText('1,200 readings in mmol/L')).toBeVisible();
-    expect(screen.getByText('Mar 4, 2025 – Mar 14, 2026')).toBeVisible();
-    expect(screen.getByText('6.1')).toBeVisible();
-    expect(screen.getByText('Row 7')).toBeVisible();
-    expect(screen.getByText('And 2 more')).toBeVisible();
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it('offers no import for a file without new readings', async () => {

@@ -13,12 +13,18 @@ async function renderDetail(overrides, { patientId, ...options } = {}) {
   return { api, readings, sharedPatients };
 }
 
-it('shows the device and note of a device reading, which can only be deleted', async () => {
+it('shows the device and note of a device reading', async () => {
   await renderDetail({ source: 'device', device_name: 'FORA 6 Connect', note: 'After a walk' });
 
-  for (const text of ['Synced from a meter', 'FORA 6 Connect', 'After a walk', 'Delete reading']) {
+  for (const text of ['Synced from a meter', 'FORA 6 Connect', 'After a walk']) {
     expect(screen.getByText(text)).toBeVisible();
   }
+});
+
+it('offers to delete a device reading, but not to edit it', async () => {
+  await renderDetail({ source: 'device' });
+
+  expect(screen.getByText('Delete reading')).toBeVisible();
   expect(screen.queryByText('Edit reading')).toBeNull();
 });
 
