@@ -1,5 +1,5 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { execSync } from 'node:child_process';
 
 const EXPORT_URL = 'http://localhost:8097';
 /** Set to a running Metro server to test without exporting first. */

@@ -1,3 +1,6 @@
+import { sessions } from '../../server/src/modules/auth/tables';
+import { doctorProfiles } from '../../server/src/modules/doctors/tables';
+import { createPatient } from '../../server/test/factories/users';
 import {
   chooseOption,
   chooseTown,
@@ -8,9 +11,6 @@ import {
   requestLoginMail,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { sessions } from '../../server/src/modules/auth/tables';
-import { doctorProfiles } from '../../server/src/modules/doctors/tables';
-import { createPatient } from '../../server/test/factories/users';
 
 test('a new patient signs in, sets up a profile and finds an empty Health tab', async ({
   openApp,

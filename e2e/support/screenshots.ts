@@ -1,5 +1,5 @@
 import { seedDatabase } from '../../server/dev/seed/index';
-import { expect, test as baseTest } from './fixtures';
+import { test as baseTest, expect } from './fixtures';
 
 export { TEST_LOGINS } from '../../server/dev/seed/test-logins';
 

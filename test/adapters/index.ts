@@ -1,6 +1,6 @@
-import type { Adapters } from '../../src/adapters';
 import { createFakeBluetoothTransport } from '../../dev/bluetooth/fakeTransport';
 import { fakeSecureStorage } from '../../dev/fakes/secureStorage';
+import type { Adapters } from '../../src/adapters';
 import { createTestFileSharing } from './fileSharing';
 import { createTestNotificationCenter } from './notifications';
 

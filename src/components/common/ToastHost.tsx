@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -9,7 +10,6 @@ import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
 import { Text } from './Text';
-import { useTranslation } from 'react-i18next';
 
 const ICONS = {
   success: 'checkmark-circle',
