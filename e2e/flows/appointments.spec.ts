@@ -7,10 +7,10 @@ import {
 import { createDoctor, createPatient } from '../../server/test/factories/users';
 import { chooseOption, fillField, getVisibleText, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { listFreeSlots } from '../support/slots';
 
 async function listFreeSlotIds(doctor) {
-  const response = await doctor.api.get(`/doctors/${doctor.id}/slots`);
-  return response.body.items.map((slot) => slot.id);
+  return (await listFreeSlots(doctor)).map((slot) => slot.id);
 }
 
 test('an appointment can be rated only after the doctor completes it', async ({

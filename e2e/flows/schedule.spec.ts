@@ -8,10 +8,7 @@ import {
   pressButton,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-
-async function listFreeSlots(doctor) {
-  return (await doctor.api.get(`/doctors/${doctor.id}/slots`)).body.items;
-}
+import { listFreeSlots } from '../support/slots';
 
 async function bookFreeSlots(server, doctor, patientNames) {
   const slots = await listFreeSlots(doctor);

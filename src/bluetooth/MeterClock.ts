@@ -1,10 +1,11 @@
 import { parseISO } from 'date-fns';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { MAX_CLOCK_SKEW_MS } from '../utils/readingRules';
-import { MINUTE_MS, type MeterTime } from './meterTime';
+import type { MeterTime } from './meterTime';
 import type { SyncSummary } from './types';
 
-const CORRECTION_WINDOW_MS = 60 * MINUTE_MS;
-const MAX_LEAD_MS = 24 * 60 * MINUTE_MS;
+const CORRECTION_WINDOW_MS = millisecondsInHour;
+const MAX_LEAD_MS = millisecondsInDay;
 
 /** Converts the timestamps of one sync to instants, so that a wrong clock hides no current value. */
 export class MeterClock {
@@ -29,7 +30,9 @@ export class MeterClock {
     }
     if (leadMs > 0 && leadMs < MAX_LEAD_MS) {
       // One millisecond per minute of lead keeps such records distinct and in their order.
-      const tieBreakerMs = Math.floor((recordedAt.getTime() - this.syncTimeMs) / MINUTE_MS);
+      const tieBreakerMs = Math.floor(
+        (recordedAt.getTime() - this.syncTimeMs) / millisecondsInMinute,
+      );
       return { measuredAt: new Date(this.syncTimeMs + tieBreakerMs), isFuture: false };
     }
     return { measuredAt: recordedAt, isFuture: leadMs > 0 };
@@ -41,7 +44,7 @@ export class MeterClock {
       return this.maxLeadMs > MAX_CLOCK_SKEW_MS ? { offsetMinutes: null } : null;
     }
     return Math.abs(this.offsetMs) > MAX_CLOCK_SKEW_MS
-      ? { offsetMinutes: Math.round(this.offsetMs / MINUTE_MS) }
+      ? { offsetMinutes: Math.round(this.offsetMs / millisecondsInMinute) }
       : null;
   }
 

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 /** A wall-clock time without a zone, as `YYYY-MM-DDTHH:mm:ss`. */
 export type MeterTime = string;
 
@@ -10,7 +12,6 @@ interface TimeFields {
   second: number;
 }
 
-export const MINUTE_MS = 60_000;
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2999;
 
@@ -25,11 +26,11 @@ export function createMeterTime(fields: TimeFields): MeterTime | null {
 }
 
 export function addMeterMinutes(time: MeterTime, minutes: number): MeterTime {
-  return formatMeterTime(new Date(Date.parse(`${time}Z`) + minutes * MINUTE_MS));
+  return formatMeterTime(new Date(Date.parse(`${time}Z`) + minutes * millisecondsInMinute));
 }
 
 export function getEpochMinutes(time: MeterTime): number {
-  return Math.floor(Date.parse(`${time}Z`) / MINUTE_MS);
+  return Math.floor(Date.parse(`${time}Z`) / millisecondsInMinute);
 }
 
 function formatMeterTime(date: Date): MeterTime {

@@ -1,0 +1,3 @@
+export async function listFreeSlots(doctor) {
+  return (await doctor.api.get(`/doctors/${doctor.id}/slots`)).body.items;
+}
