@@ -101,13 +101,27 @@ describe('PUT /me/doctor-profile', () => {
     expect(response.body.time_zone).toBe('America/Chicago');
   });
 
-  it.each(['Mars/Olympus', '+05:00', 'EST'])('rejects the time zone %s', async (time_zone) => {
+  it('corrects the letter case of a time zone', async () => {
     const doctor = await createNewDoctor();
 
-    const response = await doctor.api.put('/me/doctor-profile').send({ ...PROFILE, time_zone });
+    const response = await doctor.api
+      .put('/me/doctor-profile')
+      .send({ ...PROFILE, time_zone: 'america/chicago' });
 
-    expect(response.body.field_errors).toHaveProperty('time_zone');
+    expect(response.body.time_zone).toBe('America/Chicago');
   });
+
+  // Intl accepts the last name, and PostgreSQL does not.
+  it.each(['Mars/Olympus', '+05:00', 'EST', 'US/Pacific-New'])(
+    'rejects the time zone %s',
+    async (time_zone) => {
+      const doctor = await createNewDoctor();
+
+      const response = await doctor.api.put('/me/doctor-profile').send({ ...PROFILE, time_zone });
+
+      expect(response.body.field_errors).toHaveProperty('time_zone');
+    },
+  );
 
   it.each([
     { changes: { fee: 90 }, verified: true },

@@ -4,6 +4,8 @@ import { z } from 'zod';
 const MIN_DATE = '1900-01-01';
 const MAX_DATE = '2200-01-01';
 
+export const TIME_ZONE_MESSAGE = 'Choose a time zone from the list';
+
 function isSupportedDate(isoText: string): boolean {
   return isoText >= MIN_DATE && isoText < MAX_DATE;
 }
@@ -26,7 +28,7 @@ export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const dateSchema = z.iso.date().refine(isSupportedDate);
-export const timeZoneSchema = z.string().refine(isIanaTimeZone, 'Choose a time zone from the list');
+export const timeZoneSchema = z.string().refine(isIanaTimeZone, TIME_ZONE_MESSAGE);
 
 export const instantInputSchema = z.iso
   .datetime({ offset: true })
