@@ -106,6 +106,19 @@ describe('distance', () => {
     expect(await searchNames({ lat: 0, lng: 0, radius_km: 10 })).toEqual([]);
   });
 
+  it.each([
+    { clinic: { lat: 0, lng: 0 }, origin: { lat: 1e-200, lng: 1e-200 } },
+    { clinic: { lat: Number.MIN_VALUE, lng: 0 }, origin: BOSTON },
+  ])('does not underflow between $origin and $clinic', async ({ clinic, origin }) => {
+    const { api, specialty, clinic_name, address } = await createAvailableDoctor(server);
+    await api
+      .put('/me/doctor-profile')
+      .send({ specialty, clinic_name, address, ...clinic })
+      .expect(200);
+
+    expect(await searchNames(origin)).toHaveLength(1);
+  });
+
   it('finds a doctor across the antimeridian', async () => {
     await createAvailableDoctor(server, { lat: -16.8, lng: -179.98 });
 
