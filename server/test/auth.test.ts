@@ -175,6 +175,16 @@ describe('rate limits', () => {
     expect(countBy(responses, (response) => response.status)).toEqual({ 204: 5, 429: 2 });
   });
 
+  it('does not count a request whose mail was refused against the address', async () => {
+    await Promise.all(range(4).map(() => sendRequest(EMAIL)));
+    vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('Connection refused'));
+    await sendRequest(EMAIL).expect(503);
+
+    const response = await sendRequest(EMAIL);
+
+    expect(response.status).toBe(204);
+  });
+
   it('allows 100 requests per IP address', async () => {
     const responses = await Promise.all(
       range(101).map((index) => sendRequest(`${index}@example.com`)),

@@ -4,7 +4,12 @@ import { and, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../dependencies.js';
 import { ApiError } from '../../http/errors.js';
 import { generateToken, hashSecret } from '../../utils/secrets.js';
-import { consumeRateLimit, limitFailedAttempts, type RateLimit } from '../rate-limits/service.js';
+import {
+  consumeRateLimit,
+  limitFailedAttempts,
+  refundRateLimit,
+  type RateLimit,
+} from '../rate-limits/service.js';
 import { findOrCreateUser, getAccount } from '../users/service.js';
 import { createLoginMail } from './login-mail.js';
 import type { Credentials } from './schemas.js';
@@ -41,6 +46,8 @@ export async function requestLogin(context: Context, email: string, ipAddress: s
   try {
     await mailer.sendMail(mail);
   } catch (cause) {
+    // Retries during an outage must not lock the address out once the SMTP server is back.
+    await refundRateLimit(db, EMAIL_LIMIT, email);
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the mail', { cause });
   }
 }

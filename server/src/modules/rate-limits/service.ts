@@ -40,6 +40,11 @@ export async function consumeRateLimit(db: Database, limit: RateLimit, key: stri
   }
 }
 
+/** Reverts one `consumeRateLimit` for `key`. */
+export async function refundRateLimit(db: Database, limit: RateLimit, key: string): Promise<void> {
+  await createLimiter(db, limit).reward(hashSecret(key));
+}
+
 /**
  * Runs `attempt` and counts it against `limit` only when it throws. The count is taken first and
  * refunded on success, so concurrent attempts cannot exceed the limit.
@@ -52,7 +57,7 @@ export async function limitFailedAttempts<Result>(
 ): Promise<Result> {
   await consumeRateLimit(db, limit, key);
   const result = await attempt();
-  await createLimiter(db, limit).reward(hashSecret(key));
+  await refundRateLimit(db, limit, key);
   return result;
 }
 
