@@ -50,4 +50,14 @@ describe('POST /imports during two large uploads', () => {
     expect(earlyStatus).toBe('pending');
     expect(await statusPromise).toBe(200);
   });
+
+  it('disconnects stalled uploads and imports a third large file', async () => {
+    const stalledUploads = await Promise.all([startLargeUpload(), startLargeUpload()]);
+    const thirdUpload = await startLargeUpload();
+
+    thirdUpload.request.end();
+
+    const statusPromises = [...stalledUploads, thirdUpload].map((upload) => upload.statusPromise);
+    expect(await Promise.all(statusPromises)).toEqual(['aborted', 'aborted', 200]);
+  });
 });

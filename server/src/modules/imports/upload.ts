@@ -6,6 +6,7 @@ import { ApiError } from '../../http/errors.js';
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const MAX_SMALL_FILE_BYTES = 1024 * 1024;
 const MAX_CONCURRENT_LARGE_FILES = 2;
+const IDLE_TIMEOUT_MS = 15_000;
 
 const parseCsvBody = promisify(express.raw({ type: 'text/csv', limit: MAX_FILE_BYTES }));
 const limitLargeFiles = pLimit(MAX_CONCURRENT_LARGE_FILES);
@@ -30,7 +31,11 @@ export async function processCsvUpload<Result>(
 }
 
 async function readBody(request: Request, response: Response): Promise<Buffer> {
+  // A client that stops sending would otherwise block the queue of large files.
+  request.socket.setTimeout(IDLE_TIMEOUT_MS);
   await parseCsvBody(request, response);
+  // The socket is idle while the file is processed.
+  request.socket.setTimeout(0);
   if (!Buffer.isBuffer(request.body)) {
     throw new ApiError('malformed_request', 'Expected a body with Content-Type text/csv');
   }
