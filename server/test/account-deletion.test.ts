@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { dailyJobs } from '../src/jobs/daily-jobs.js';
@@ -5,7 +6,8 @@ import { lockDoctor } from '../src/modules/doctors/service.js';
 import { doctorProfiles } from '../src/modules/doctors/tables.js';
 import { slots } from '../src/modules/slots/tables.js';
 import { lockUser } from '../src/modules/users/lock.js';
-import { buildReading, createDevice, uploadReadings } from './factories/readings.js';
+import { users } from '../src/modules/users/tables.js';
+import { buildReading, createDevice, GLUCOMETER, uploadReadings } from './factories/readings.js';
 import {
   createAppointment,
   createAvailableDoctor,
@@ -219,6 +221,19 @@ describe('a concurrent deletion', () => {
     ]);
 
     expect(uploadResults).toMatchObject([{ status: 'created' }]);
+  });
+
+  it.each([
+    ['pairs a device', (user) => user.api.put(`/devices/${randomUUID()}`).send(GLUCOMETER)],
+    ['accepts an invite', acceptInvite],
+  ])('of the caller returns 401 to a request that %s', async (_action, sendRequest) => {
+    const user = await createPatient(server);
+    const invite = await createInvite(await createPatient(server));
+    const deleteUser = (tx) => tx.delete(users).where(eq(users.id, user.id));
+
+    const [response] = await runInLockOrder(server, deleteUser, [() => sendRequest(user, invite)]);
+
+    expect(response.status).toBe(401);
   });
 
   it('of users who share with each other removes all of them', async () => {

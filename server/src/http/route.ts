@@ -1,5 +1,6 @@
 import type { Request, Response } from 'express';
 import { z } from 'zod';
+import { isDatabaseUnavailable } from '../db/errors.js';
 import type { Context } from '../dependencies.js';
 import { authenticateToken } from '../modules/auth/sessions.js';
 import type { Role, User } from '../modules/users/tables.js';
@@ -50,11 +51,20 @@ export function defineRoute<Input extends InputSchemas, Result = void>(
     contract,
     isPublic: false,
     async handleRequest(context, request, response) {
-      const user = await authenticateToken(context, getBearerToken(request));
+      const token = getBearerToken(request);
+      const user = await authenticateToken(context, token);
       if (contract.role !== undefined && user.role !== contract.role) {
         throw new ApiError('forbidden', `Expected role ${contract.role}, found ${user.role}`);
       }
-      await runHandler({ ...context, user }, request, response);
+      try {
+        await runHandler({ ...context, user }, request, response);
+      } catch (error) {
+        if (!(error instanceof ApiError) && !isDatabaseUnavailable(error)) {
+          // Throws 401 instead if the handler failed because the account was deleted meanwhile.
+          await authenticateToken(context, token);
+        }
+        throw error;
+      }
     },
   };
 }

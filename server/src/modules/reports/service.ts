@@ -40,11 +40,11 @@ export async function getReport(
   patientId: string,
   range: TrendRange,
 ): Promise<Report> {
+  // Read before the access check, which then also covers an account that is deleted meanwhile.
+  const patientRows = await context.db.select().from(users).where(eq(users.id, patientId));
   const latest = await getLatestReadings(context, patientId);
   const kinds = SECTION_ORDER.filter((kind) => latest.kinds.includes(kind));
-  const patient = getSingleRow(
-    await context.db.select().from(users).where(eq(users.id, patientId)),
-  );
+  const patient = getSingleRow(patientRows);
   const sections = await Promise.all(
     kinds.map(async (kind) => ({
       kind,
