@@ -1,13 +1,17 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
+import { setTimeout } from 'node:timers/promises';
 import { parse } from 'csv-parse/sync';
-import { describe, expect, it } from 'vitest';
+import { range } from 'es-toolkit';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { buildSeries, createDevice, createReading, createReadings } from './factories/readings.js';
 import { createPatient } from './factories/users.js';
 import { setUpServer } from './support/set-up-server.js';
 
 const server = await setUpServer();
+
+const SETTLE_TIME_MS = 1000;
 
 function parseCsv(text) {
   return parse(text, { bom: true, columns: true });
@@ -82,13 +86,19 @@ it.each([0, 360])('writes all of 1,202 readings %d minutes apart', async (interv
 });
 
 describe('while a download is in progress', () => {
+  function requestExport({ token }) {
+    const headers = { Authorization: `Bearer ${token}` };
+    const request = get(`${server.url}/readings/export`, { headers });
+    onTestFinished(() => request.destroy());
+    return once(request, 'response');
+  }
+
   /** The file exceeds the socket buffers, so the server waits until the response is read. */
   async function startLargeDownload() {
     const patient = await createPatient(server);
     const series = buildSeries(server, { count: 6000, note: '糖'.repeat(1000) });
     const [newestReading] = await createReadings(server, patient, series);
-    const headers = { Authorization: `Bearer ${patient.token}` };
-    const [response] = await once(get(`${server.url}/readings/export`, { headers }), 'response');
+    const [response] = await requestExport(patient);
     return { patient, newestReading, response };
   }
 
@@ -111,5 +121,15 @@ describe('while a download is in progress', () => {
     response.destroy();
 
     await expect.poll(countActiveConnections, { timeout: 10_000 }).toBe(0);
+  });
+
+  it('leaves database connections for other requests when 10 clients stop reading', async () => {
+    const { patient } = await startLargeDownload();
+    const downloads = Promise.allSettled(range(9).map(() => requestExport(patient)));
+    await Promise.race([downloads, setTimeout(SETTLE_TIME_MS)]);
+
+    const response = await server.api.get('/healthz');
+
+    expect(response.status).toBe(200);
   });
 });

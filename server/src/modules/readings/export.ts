@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Response } from 'express';
+import pLimit from 'p-limit';
 import type { Transaction } from '../../db/client.js';
 import type { UserContext } from '../../http/route.js';
 import type { User } from '../users/tables.js';
@@ -10,8 +11,21 @@ import { readings } from './tables.js';
 
 const PAGE_SIZE = 1000;
 const IDLE_TIMEOUT_MS = 30_000;
+// Each export holds one of the pool's 10 connections for as long as its download takes.
+const MAX_CONCURRENT_EXPORTS = 3;
 
-export function exportReadings({ db, user }: UserContext, response: Response): Promise<void> {
+const limitExports = pLimit(MAX_CONCURRENT_EXPORTS);
+
+export function exportReadings(context: UserContext, response: Response): Promise<void> {
+  return limitExports(async () => {
+    // The client can disconnect while its request is queued.
+    if (!response.destroyed) {
+      await streamReadings(context, response);
+    }
+  });
+}
+
+function streamReadings({ db, user }: UserContext, response: Response): Promise<void> {
   // A client that stops reading would otherwise hold a database connection indefinitely.
   response.setTimeout(IDLE_TIMEOUT_MS);
   return db.transaction(
