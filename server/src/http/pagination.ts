@@ -1,13 +1,16 @@
+import { lt, sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { createInputError } from './errors.js';
 import { idSchema, instantInputSchema } from './schemas.js';
 
-export interface Page<Item> {
+interface Page<Item> {
   items: Item[];
   next_cursor: string | null;
 }
 
 export const cursorSchema = z.string().max(500).optional();
+
+export const pageQuerySchema = z.object({ cursor: cursorSchema });
 
 /** The sort key of a list that is ordered by an instant, then by id. */
 export const instantSortKeySchema = z.tuple([instantInputSchema, idSchema]);
@@ -43,4 +46,15 @@ export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<S
   } catch {
     throw createInputError({ cursor: 'Reload the list' });
   }
+}
+
+/** Matches the rows after `cursor`. Pass `gt` as `isAfter` for a list in ascending order. */
+export function buildCursorCondition(
+  [instant, id]: [Column, Column],
+  cursor: string | undefined,
+  isAfter = lt,
+): SQL | undefined {
+  return cursor
+    ? isAfter(sql`(${instant}, ${id})`, decodeCursor(cursor, instantSortKeySchema))
+    : undefined;
 }

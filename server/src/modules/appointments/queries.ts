@@ -4,7 +4,7 @@ import type { Executor, Transaction } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
 import { defineStatement } from '../../db/statements.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { createPage, decodeCursor, instantSortKeySchema } from '../../http/pagination.js';
+import { buildCursorCondition, createPage } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
 import { doctorSummaryColumns } from '../doctors/service.js';
 import { doctorProfiles } from '../doctors/tables.js';
@@ -118,9 +118,7 @@ export async function listAppointments(context: UserContext, { period, cursor }:
   const { id, starts_at } = appointments;
   const { sortBy, isAfter } =
     period === 'upcoming' ? { sortBy: asc, isAfter: gt } : { sortBy: desc, isAfter: lt };
-  const cursorCondition = cursor
-    ? isAfter(sql`(${starts_at}, ${id})`, decodeCursor(cursor, instantSortKeySchema))
-    : undefined;
+  const cursorCondition = buildCursorCondition([starts_at, id], cursor, isAfter);
   const periodCondition = buildPeriodCondition(context, period);
 
   const rows = await selectAppointments(context.db)

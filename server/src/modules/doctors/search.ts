@@ -104,7 +104,7 @@ function selectCandidates(db: Executor, wordCount: number) {
         buildOptionalCondition(specialty, eq(doctorProfiles.specialty, specialty)),
         isWithinRadius,
         ...range(wordCount).map(buildWordCondition),
-        buildCursorCondition(),
+        buildRankCursorCondition(),
       ),
     )
     .orderBy((row) => [desc(row.rank_score), row.distance_km, row.user_id])
@@ -128,7 +128,7 @@ function getWordValues(words: string[]) {
   return values;
 }
 
-function buildCursorCondition(): SQL {
+function buildRankCursorCondition(): SQL {
   const { rank_score, user_id } = doctorProfiles;
   const lastScore = defineParameter('lastScore', 'float8');
   const lastSortKey = sql`(-${lastScore}, ${sql.placeholder('lastDistanceKm')}, ${sql.placeholder('lastId')})`;

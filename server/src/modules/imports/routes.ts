@@ -1,12 +1,7 @@
-import { createPageSchema } from '../../http/pagination.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import {
-  importListQuerySchema,
-  importQuerySchema,
-  importResultSchema,
-  importSchema,
-} from './schemas.js';
+import { importQuerySchema, importResultSchema, importSchema } from './schemas.js';
 import { importReadings, listImports, undoImport } from './service.js';
 import { processCsvUpload } from './upload.js';
 
@@ -17,7 +12,7 @@ export const importRoutes = [
       path: '/imports',
       summary: "List the caller's imports, newest first",
       role: 'patient',
-      input: { query: importListQuerySchema },
+      input: { query: pageQuerySchema },
       output: createPageSchema(importSchema),
       status: 200,
     },

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { cursorSchema } from '../../http/pagination.js';
 import {
   createTextSchema,
   idSchema,
@@ -18,8 +17,6 @@ export const importQuerySchema = z.object({
   file_name: createTextSchema(255).optional(),
 });
 export type ImportQuery = z.output<typeof importQuerySchema>;
-
-export const importListQuerySchema = z.object({ cursor: cursorSchema });
 
 /** Describes the created readings, without duplicates. */
 const totalsSchema = z.object({

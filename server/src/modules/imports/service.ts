@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { createPage, decodeCursor } from '../../http/pagination.js';
+import { buildCursorCondition, createPage } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
-import { idSchema, instantInputSchema } from '../../http/schemas.js';
 import { createImportSummaries } from '../alerts/creation.js';
 import { deleteEmptyAlerts } from '../alerts/removal.js';
 import { insertReadings, type NewReading } from '../readings/insert.js';
@@ -19,8 +17,6 @@ import { imports } from './tables.js';
 
 const BATCH_SIZE = 250;
 const PAGE_SIZE = 20;
-
-const sortKeySchema = z.tuple([instantInputSchema, idSchema]);
 
 /** Yields the readings of `file` in batches, and adds its skipped rows to `result`. */
 async function* readBatches(file: ParsedFile, result: ImportResult) {
@@ -96,9 +92,7 @@ export async function importReadings(
 
 export async function listImports({ db, user }: UserContext, cursor: string | undefined) {
   const { id, owner_id, created_at } = imports;
-  const cursorCondition = cursor
-    ? lt(sql`(${created_at}, ${id})`, decodeCursor(cursor, sortKeySchema))
-    : undefined;
+  const cursorCondition = buildCursorCondition([created_at, id], cursor);
   const rows = await db
     .select()
     .from(imports)

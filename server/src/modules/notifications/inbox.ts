@@ -1,5 +1,5 @@
-import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
-import { createPage, decodeCursor, instantSortKeySchema } from '../../http/pagination.js';
+import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { buildCursorCondition, createPage } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
 import { buildInboxItems, selectNotifications } from './inbox-items.js';
 import { notifications } from './tables.js';
@@ -12,9 +12,7 @@ function buildUnreadCondition(userId: string) {
 
 export async function listNotifications({ db, user }: UserContext, cursor?: string) {
   const { id, user_id, created_at } = notifications;
-  const cursorCondition = cursor
-    ? lt(sql`(${created_at}, ${id})`, decodeCursor(cursor, instantSortKeySchema))
-    : undefined;
+  const cursorCondition = buildCursorCondition([created_at, id], cursor);
   const rows = await selectNotifications(db)
     .where(and(eq(user_id, user.id), cursorCondition))
     .orderBy(desc(created_at), desc(id))

@@ -1,3 +1,4 @@
+import { pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute, getBearerToken } from '../../http/route.js';
 import { userSchema } from '../users/schemas.js';
 import { getAccount } from '../users/service.js';
@@ -5,7 +6,6 @@ import { listNotifications, markNotificationsRead } from './inbox.js';
 import { savePushToken } from './push-tokens.js';
 import {
   inboxPageSchema,
-  inboxQuerySchema,
   markReadInputSchema,
   pushTokenInputSchema,
   unreadCountSchema,
@@ -17,7 +17,7 @@ export const notificationRoutes = [
       method: 'get',
       path: '/notifications',
       summary: "List the caller's notifications, newest first",
-      input: { query: inboxQuerySchema },
+      input: { query: pageQuerySchema },
       output: inboxPageSchema,
       status: 200,
     },

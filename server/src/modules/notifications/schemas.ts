@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, cursorSchema } from '../../http/pagination.js';
+import { createPageSchema } from '../../http/pagination.js';
 import { idSchema, instantOutputSchema } from '../../http/schemas.js';
 import { PUSH_PLATFORMS } from '../../push/sender.js';
 import { appointmentSchema } from '../appointments/schemas.js';
@@ -63,8 +63,6 @@ export const unreadCountSchema = z.object({ unread_count: z.number() });
 export const inboxPageSchema = createPageSchema(notificationSchema)
   .extend(unreadCountSchema.shape)
   .meta({ id: 'NotificationPage' });
-
-export const inboxQuerySchema = z.object({ cursor: cursorSchema });
 
 export const markReadInputSchema = z
   .object({ ids: z.array(idSchema).max(500).optional().describe('Omit to mark all as read.') })

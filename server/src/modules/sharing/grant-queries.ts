@@ -1,8 +1,8 @@
-import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/client.js';
 import { getSingleRow } from '../../db/rows.js';
-import { createPage, decodeCursor, instantSortKeySchema } from '../../http/pagination.js';
+import { buildCursorCondition, createPage } from '../../http/pagination.js';
 import type { UserContext } from '../../http/route.js';
 import { doctorProfiles } from '../doctors/tables.js';
 import { users } from '../users/tables.js';
@@ -37,9 +37,7 @@ export function getGrant(db: Executor, grantId: string): Promise<GrantWithNames>
 export async function listGrants({ db, user }: UserContext, { direction, cursor }: GrantQuery) {
   const { id, owner_id, grantee_id, created_at } = grants;
   const callerColumn = direction === 'outgoing' ? owner_id : grantee_id;
-  const cursorCondition = cursor
-    ? lt(sql`(${created_at}, ${id})`, decodeCursor(cursor, instantSortKeySchema))
-    : undefined;
+  const cursorCondition = buildCursorCondition([created_at, id], cursor);
   const rows = await selectGrants(db)
     .where(and(eq(callerColumn, user.id), isActiveGrant, cursorCondition))
     .orderBy(desc(created_at), desc(id))
