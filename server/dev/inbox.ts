@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Mail } from '../src/mailer.js';
 
-export interface Inbox {
+interface Inbox {
   smtpUrl: string;
   close: () => Promise<void>;
 }

@@ -5,8 +5,7 @@ import { range } from 'es-toolkit';
 import type { NewReading } from '../../src/modules/readings/insert.js';
 import type { MealContext, ReadingKind } from '../../src/modules/readings/tables.js';
 import { getLocalDate } from '../../src/utils/local-time.js';
-
-const TIME_ZONE = 'America/New_York';
+import { TEST_LOGIN_TIME_ZONE } from './test-logins.js';
 
 export interface HistoryProfile {
   /** Equal seeds give equal values. */
@@ -45,7 +44,7 @@ const DAILY_SCHEDULE = {
 } satisfies Record<string, Measurement>;
 
 export function generateHistory(profile: HistoryProfile, now: Date): NewReading[] {
-  const today = getLocalDate(now, TIME_ZONE);
+  const today = getLocalDate(now, TEST_LOGIN_TIME_ZONE);
   return range(profile.dayCount)
     .reverse()
     .flatMap((daysAgo) => generateDay(profile, daysAgo, subHours(today, daysAgo * 24)))
@@ -53,7 +52,7 @@ export function generateHistory(profile: HistoryProfile, now: Date): NewReading[
 }
 
 function generateDay(profile: HistoryProfile, daysAgo: number, utcMidnight: Date): NewReading[] {
-  const utcOffsetMinutes = tzOffset(TIME_ZONE, addMinutes(utcMidnight, 12 * 60));
+  const utcOffsetMinutes = tzOffset(TEST_LOGIN_TIME_ZONE, addMinutes(utcMidnight, 12 * 60));
   return Object.entries<Measurement>(DAILY_SCHEDULE).flatMap(([name, measurement]) => {
     const random = createRandom(`${profile.seed}/${daysAgo}/${name}`);
     const event = profile.events.find(

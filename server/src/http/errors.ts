@@ -48,7 +48,7 @@ const STATUS_BY_ERROR_CODE = {
   mail_unavailable: 503,
 };
 
-export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 /** Maps a field name to the text that the user sees beside that field. */
 export const fieldErrorsSchema = z.record(z.string(), z.string());

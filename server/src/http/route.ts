@@ -7,7 +7,7 @@ import type { Role, User } from '../modules/users/tables.js';
 import { ApiError, createInputError } from './errors.js';
 import { getFieldErrors, getIssueMessage } from './validation.js';
 
-export type InputSchemas = { params?: z.ZodObject; query?: z.ZodObject; body?: z.ZodType };
+type InputSchemas = { params?: z.ZodObject; query?: z.ZodObject; body?: z.ZodType };
 
 /** Validates a route's requests and responses at run time, and describes it in openapi.json. */
 export interface Contract<Input extends InputSchemas = InputSchemas, Result = unknown> {

@@ -49,6 +49,13 @@ export function createTextSchema(maxLength: number) {
     .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'Remove the unsupported characters');
 }
 
+/** Converts blank text to null. */
+export function createOptionalTextSchema(maxLength: number) {
+  return createTextSchema(maxLength)
+    .transform((text) => text || null)
+    .nullish();
+}
+
 /** A number in a query string. Unlike `z.coerce.number()`, it does not read '' as 0. */
 export function createQueryNumberSchema(schema: z.ZodNumber) {
   return z.preprocess((text) => (text === '' ? text : Number(text)), schema).nonoptional();

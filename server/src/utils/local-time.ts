@@ -4,6 +4,8 @@ import { addHours, addMinutes } from 'date-fns';
 /** A calendar date without a time zone, as `yyyy-MM-dd`. Such strings sort chronologically. */
 export type LocalDate = string;
 
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+
 /** Returns the date on clocks that are `utcOffsetMinutes` ahead of UTC. */
 export function getDateAtOffset(instant: Date, utcOffsetMinutes: number): LocalDate {
   return addMinutes(instant, utcOffsetMinutes).toISOString().slice(0, 'yyyy-MM-dd'.length);

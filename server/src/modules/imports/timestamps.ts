@@ -3,6 +3,7 @@ import { parse } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { memoize } from 'es-toolkit';
 import { timeZoneSchema } from '../../http/schemas.js';
+import { MAX_UTC_OFFSET_MINUTES } from '../../utils/local-time.js';
 import type { Cells } from './csv-rows.js';
 
 export const DATE_ORDERS = ['day_first', 'month_first'] as const;
@@ -14,7 +15,6 @@ export interface Timestamp {
 }
 
 const MIN_YEAR = 1900;
-const MAX_OFFSET_MINUTES = 14 * 60;
 
 const TIMESTAMP =
   /^(?<date>.{6,30}?)[\sT,]{1,3}(?<time>\d\d?:[0-5]\d(?::[0-5]\d(?:\.\d+)?)?)\s?(?:(?<meridiem>[ap])\.?\s?m\b\.?)?\s?(?<zone>\S+)?$/i;
@@ -105,7 +105,7 @@ export function createTimestampParser(dateOrder: DateOrder, defaultTimeZone: str
     const localTimeMs = parseDateOnce(date) + parseTime(time, meridiem);
     const offsetMinutes = getOffsetMinutes(zone.toLowerCase(), localTimeMs);
     const instantMs = localTimeMs - offsetMinutes * millisecondsInMinute;
-    if (Number.isNaN(instantMs) || Math.abs(offsetMinutes) > MAX_OFFSET_MINUTES) {
+    if (Number.isNaN(instantMs) || Math.abs(offsetMinutes) > MAX_UTC_OFFSET_MINUTES) {
       return undefined;
     }
     return { measured_at: new Date(instantMs), utc_offset_minutes: offsetMinutes };

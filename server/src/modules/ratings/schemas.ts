@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import {
+  createOptionalTextSchema,
   createQueryNumberSchema,
-  createTextSchema,
   idSchema,
   instantOutputSchema,
 } from '../../http/schemas.js';
@@ -22,9 +22,7 @@ export const ratingSchema = z
 
 const ratingContentSchema = z.object({
   stars: z.int(STARS_MESSAGE).min(1, STARS_MESSAGE).max(5, STARS_MESSAGE),
-  feedback: createTextSchema(1000)
-    .transform((text) => text || null)
-    .nullish(),
+  feedback: createOptionalTextSchema(1000),
 });
 
 export const ratingInputSchema = ratingContentSchema

@@ -2,15 +2,14 @@ import { z } from 'zod';
 import { fieldErrorsSchema } from '../../http/errors.js';
 import { cursorSchema } from '../../http/pagination.js';
 import {
-  createTextSchema,
+  createOptionalTextSchema,
   idSchema,
   instantInputSchema,
   instantOutputSchema,
 } from '../../http/schemas.js';
 import { MAX_BATCH_SIZE, MAX_NOTE_LENGTH } from '../../reading-rules/limits.js';
+import { MAX_UTC_OFFSET_MINUTES } from '../../utils/local-time.js';
 import { flagEnum, mealContextEnum, readingKindEnum, readingSourceEnum } from './tables.js';
-
-const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 export const readingKindSchema = z.enum(readingKindEnum.enumValues).meta({ id: 'ReadingKind' });
 const flagSchema = z.enum(flagEnum.enumValues).meta({ id: 'Flag' });
@@ -59,9 +58,7 @@ const editableFieldsSchema = z.object({
   meal_context: z.enum(mealContextEnum.enumValues).nullish(),
   measured_at: instantInputSchema,
   utc_offset_minutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
-  note: createTextSchema(MAX_NOTE_LENGTH)
-    .transform((note) => note || null)
-    .nullish(),
+  note: createOptionalTextSchema(MAX_NOTE_LENGTH),
 });
 
 export const readingChangesSchema = editableFieldsSchema.partial().meta({ id: 'ReadingChanges' });

@@ -1,10 +1,15 @@
-import { desc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { compact, maxBy, takeWhile } from 'es-toolkit';
 import { getSingleRow } from '../../db/rows.js';
 import type { Context } from '../../dependencies.js';
 import type { UserContext } from '../../http/route.js';
 import type { GlucoseUnits } from '../../reading-rules/units.js';
-import { getLatestReadings, selectReadings, type ReadingWithDevice } from '../readings/queries.js';
+import {
+  getLatestReadings,
+  newestFirstOrder,
+  selectReadings,
+  type ReadingWithDevice,
+} from '../readings/queries.js';
 import { readings, type ReadingKind } from '../readings/tables.js';
 import { buildFilterCondition, getRangeStart } from '../readings/trends/filter.js';
 import type { TrendQuery, TrendRange } from '../readings/trends/schemas.js';
@@ -76,7 +81,7 @@ async function listNewestReadings(
   const filter = { ownerIds: [patientId], kind, startsAt: getRangeStart(range, now) };
   const rows = await selectReadings(db)
     .where(buildFilterCondition(filter))
-    .orderBy(desc(readings.measured_at), desc(readings.id))
+    .orderBy(...newestFirstOrder)
     .limit(MAX_LISTED_READINGS);
   let totalNoteLength = 0;
   return takeWhile(rows, ({ note }) => {

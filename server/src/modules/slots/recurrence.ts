@@ -10,7 +10,7 @@ export type WeeklyPattern = Pick<
 >;
 type SlotInterval = Pick<Slot, 'starts_at' | 'ends_at'>;
 
-export interface DateRange {
+interface DateRange {
   firstDate: LocalDate;
   lastDate: LocalDate;
 }

@@ -6,8 +6,8 @@ import { roleEnum, sexEnum, unitsEnum } from './tables.js';
 export const BIRTH_YEAR_MESSAGE = 'Enter the year you were born, like 1958';
 
 const roleSchema = z.enum(roleEnum.enumValues).meta({ id: 'Role' });
-export const sexSchema = z.enum(sexEnum.enumValues).meta({ id: 'Sex' });
-export const unitsSchema = z.enum(unitsEnum.enumValues).meta({ id: 'Units' });
+const sexSchema = z.enum(sexEnum.enumValues).meta({ id: 'Sex' });
+const unitsSchema = z.enum(unitsEnum.enumValues).meta({ id: 'Units' });
 
 const notificationSettingsShape = {
   notify_appointment_reminders: z.boolean(),
