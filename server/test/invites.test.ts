@@ -155,6 +155,15 @@ describe('accepting an invite', () => {
     expect(acceptance.status).toBe(200);
   });
 
+  it('does not count a correct code against the limit', async () => {
+    const { relative, invite } = await createOpenInvite();
+    await Promise.all(range(10).map(() => acceptInvite(relative, invite).expect(200)));
+
+    const response = await acceptInvite(relative, invite);
+
+    expect(response.status).toBe(200);
+  });
+
   it('allows an account ten wrong codes, also concurrent ones', async () => {
     const { relative, invite } = await createOpenInvite();
 
