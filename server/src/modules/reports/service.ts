@@ -10,7 +10,7 @@ import {
   selectReadings,
   type ReadingWithDevice,
 } from '../readings/queries.js';
-import { readings, type ReadingKind } from '../readings/tables.js';
+import type { ReadingKind } from '../readings/tables.js';
 import { buildFilterCondition, getRangeStart } from '../readings/trends/filter.js';
 import type { TrendQuery, TrendRange } from '../readings/trends/schemas.js';
 import { getTrend, type Trend } from '../readings/trends/service.js';
