@@ -41,7 +41,7 @@ export function ImportScreen() {
       )}
       <Button
         label={t('imports.chooseFile')}
-        icon="folder-open-outline"
+        icon="document-text-outline"
         isLoading={isPending}
         onPress={pickFile}
       />
