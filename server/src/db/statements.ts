@@ -1,14 +1,8 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { fillPlaceholders, sql, type Query, type SQL } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
-import type { Executor, Transaction } from './client.js';
-
-/**
- * The name of a statement that PostgreSQL plans again for each execution's values. Any other name
- * lets it keep one plan, which suits lookups by key.
- */
-export const UNNAMED_STATEMENT = '';
+import type { Database, Executor, Transaction } from './client.js';
 
 type PlaceholderValues = Record<string, unknown>;
 
@@ -50,7 +44,24 @@ export function defineStatement<Result>(prepareQuery: (db: Executor) => Prepared
   };
 }
 
-/** Ignores `condition` when `parameter` is null. Needs UNNAMED_STATEMENT to use an index. */
+/**
+ * For frequent queries that return a page of rows. PostgreSQL plans each execution for its values.
+ * The rows skip Drizzle's slow mapping, so each selected key must be its column's name or alias.
+ */
+export function definePageStatement<Row extends pg.QueryResultRow>(
+  buildQuery: (db: Database) => PromiseLike<Row[]> & { toSQL(): Query },
+) {
+  const getQuery = memoizeWeakly((db: Database) => buildQuery(db).toSQL());
+  return {
+    async execute(db: Database, values: PlaceholderValues): Promise<Row[]> {
+      const query = getQuery(db);
+      const result = await db.$client.query<Row>(query.sql, fillPlaceholders(query.params, values));
+      return result.rows;
+    },
+  };
+}
+
+/** Ignores `condition` when `parameter` is null. Uses an index only in a page statement. */
 export function buildOptionalCondition(parameter: SQL, condition: SQL | undefined): SQL {
   return sql`(${parameter} is null or ${condition})`;
 }

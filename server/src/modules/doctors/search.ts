@@ -4,9 +4,8 @@ import { z } from 'zod';
 import type { Executor } from '../../db/client.js';
 import {
   buildOptionalCondition,
+  definePageStatement,
   defineParameter,
-  defineStatement,
-  UNNAMED_STATEMENT,
 } from '../../db/statements.js';
 import type { Context } from '../../dependencies.js';
 import { createPage, createSinglePage, decodeCursor } from '../../http/pagination.js';
@@ -26,7 +25,7 @@ const STOP_WORDS = new Set(['dr', 'doctor', 'doctors', 'specialist', 'and']);
 const sortKeySchema = z.tuple([z.number(), z.number(), idSchema]);
 
 const getSearchStatement = memoize((wordCount: number) =>
-  defineStatement((db) => selectDoctors(db, wordCount).prepare(UNNAMED_STATEMENT)),
+  definePageStatement((db) => selectDoctors(db, wordCount)),
 );
 
 export async function searchDoctors({ db, now }: Context, search: DoctorSearch) {
@@ -49,7 +48,11 @@ export async function searchDoctors({ db, now }: Context, search: DoctorSearch) 
     ...getSlotTimeValues(search.date, search.time_of_day),
     ...getWordValues(words),
   });
-  return createPage(rows, PAGE_SIZE, (row) => [row.rank_score, row.distance_km ?? 0, row.id]);
+  const items = rows.map((row) => {
+    const { slot_id, starts_at, ends_at, status } = row;
+    return { next_slot: { id: slot_id, starts_at, ends_at, status }, ...row };
+  });
+  return createPage(items, PAGE_SIZE, (item) => [item.rank_score, item.distance_km ?? 0, item.id]);
 }
 
 function selectDoctors(db: Executor, wordCount: number) {
@@ -74,14 +77,18 @@ function selectDoctors(db: Executor, wordCount: number) {
   return db
     .select({
       ...doctorSummaryColumns,
+      id: sql<string>`${doctorProfiles.user_id}`.as('id'),
       rank_score: matches.candidates.rank_score,
       distance_km: matches.candidates.distance_km,
-      next_slot: matches.next_slot,
+      slot_id: sql<string>`${matches.next_slot.id}`.as('slot_id'),
+      starts_at: matches.next_slot.starts_at,
+      ends_at: matches.next_slot.ends_at,
+      status: matches.next_slot.status,
     })
     .from(matches)
     .innerJoin(doctorProfiles, eq(doctorProfiles.user_id, matches.candidates.user_id))
     .innerJoin(users, eq(users.id, doctorProfiles.user_id))
-    .orderBy((row) => [desc(row.rank_score), row.distance_km, row.id]);
+    .orderBy((row) => [desc(row.rank_score), row.distance_km, doctorProfiles.user_id]);
 }
 
 /**

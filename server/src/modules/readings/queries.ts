@@ -3,9 +3,8 @@ import { omit } from 'es-toolkit';
 import type { Executor } from '../../db/client.js';
 import {
   buildOptionalCondition,
+  definePageStatement,
   defineParameter,
-  defineStatement,
-  UNNAMED_STATEMENT,
 } from '../../db/statements.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createPage, decodeCursor, instantSortKeySchema } from '../../http/pagination.js';
@@ -49,12 +48,15 @@ export async function getReading(
   return reading;
 }
 
-const listReadingsStatement = defineStatement((db) => {
+const listReadingsStatement = definePageStatement((db) => {
   const kind = defineParameter('kind', 'reading_kind');
   const lastId = defineParameter('lastId', 'uuid');
   const isAfterCursor = lt(readingSortKey, sql`(${sql.placeholder('lastMeasuredAt')}, ${lastId})`);
   return db
-    .select(omit(readingColumns, ['owner_id', 'created_at']))
+    .select({
+      ...omit(readingColumns, ['owner_id', 'created_at']),
+      device_name: sql<string | null>`${devices.model}`.as('device_name'),
+    })
     .from(readings)
     .leftJoin(devices, isReadingDevice)
     .where(
@@ -65,8 +67,7 @@ const listReadingsStatement = defineStatement((db) => {
       ),
     )
     .orderBy(...newestFirstOrder)
-    .limit(PAGE_SIZE + 1)
-    .prepare(UNNAMED_STATEMENT);
+    .limit(PAGE_SIZE + 1);
 });
 
 export async function listReadings(context: UserContext, patientId: string, query: ReadingQuery) {
