@@ -1,3 +1,0 @@
-DROP INDEX "doctor_profiles_specialty_lat_lng_index";--> statement-breakpoint
-CREATE INDEX "doctor_profiles_specialty_rank_index" ON "doctor_profiles" USING btree ("specialty","rank_score" DESC NULLS FIRST,"lat","lng") WHERE "doctor_profiles"."verified";--> statement-breakpoint
-CREATE INDEX "doctor_profiles_lat_lng_index" ON "doctor_profiles" USING btree ("lat","lng") WHERE "doctor_profiles"."verified";
