@@ -54,6 +54,19 @@ it("signs out and leaves only other users' data on the phone", async () => {
   expect(await listStoredTexts('user')).toEqual(['1']);
 });
 
+it('stores nothing from an upload response that arrives after the deletion', async () => {
+  const { api } = await renderDeletion();
+  let sendResponse;
+  api.setHandler('POST /readings/batch', () => new Promise((resolve) => (sendResponse = resolve)));
+  await advanceTime(10_000);
+  await confirmDeletion();
+
+  sendResponse({ results: [{ status: 'rejected' }] });
+  await advanceTime();
+
+  expect(await listStoredTexts(USER_ID)).toEqual([]);
+});
+
 describe('after a request without a response', () => {
   it('clears the phone when the retry gets 401', async () => {
     const { api } = await renderDeletion();

@@ -59,6 +59,10 @@ function uploadBatch({ user, token }: Session, batch: Batch): AppThunk {
     // Read before the request, so that an operation which is appended during it stays queued.
     const queuedEntries = selectEntries(getState());
     const sentEntries = await sendBatch(batch, token);
+    // After an account deletion, storing the outcome would put the user's data back on the phone.
+    if (getState().session.current?.user.id !== user.id) {
+      return;
+    }
 
     const rejectedEntries = sentEntries.filter((entry) => entry.rejection !== undefined);
     const acceptedEntries = sentEntries.filter((entry) => entry.rejection === undefined);
