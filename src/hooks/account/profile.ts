@@ -12,6 +12,7 @@ import { useAppDispatch } from '../common/store';
 import { doctorKeys } from '../doctors/queries';
 
 const ACCOUNT_KEY = ['account'];
+const VERIFICATION_POLL_INTERVAL_MS = 15_000;
 
 /** Keeps the session's user current, for example after the operator verifies a doctor. */
 export function useAccountRefresh() {
@@ -23,6 +24,8 @@ export function useAccountRefresh() {
       await dispatch(saveUser(user));
       return user;
     },
+    refetchInterval: ({ state }) =>
+      state.data?.doctor_profile?.verified === false && VERIFICATION_POLL_INTERVAL_MS,
   });
 }
 
