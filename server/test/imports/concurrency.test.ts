@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { setTimeout } from 'node:timers/promises';
+import { range } from 'es-toolkit';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { lockUser } from '../../src/modules/users/lock.js';
+import { importCsv } from '../factories/imports.js';
 import { createPatient } from '../factories/users.js';
 import { setUpServer } from '../support/set-up-server.js';
 
@@ -60,4 +63,19 @@ describe('POST /imports during two large uploads', () => {
     const statusPromises = [...stalledUploads, thirdUpload].map((upload) => upload.statusPromise);
     expect(await Promise.all(statusPromises)).toEqual(['aborted', 'aborted', 200]);
   });
+});
+
+it('leaves database connections for other requests while 10 small imports wait for a lock', async () => {
+  const patient = await createPatient(server);
+  let importResponses;
+
+  const response = await server.db.transaction(async (tx) => {
+    await lockUser(tx, patient.id);
+    importResponses = Promise.all(range(10).map(() => importCsv(patient, CSV)));
+    await setTimeout(SETTLE_TIME_MS);
+    return server.api.get('/healthz');
+  });
+  await importResponses;
+
+  expect(response.status).toBe(200);
 });

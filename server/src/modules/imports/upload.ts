@@ -5,11 +5,13 @@ import { ApiError } from '../../http/errors.js';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const MAX_SMALL_FILE_BYTES = 1024 * 1024;
-const MAX_CONCURRENT_LARGE_FILES = 2;
+// Per queue. Each file holds one of the pool's 10 connections while it is processed.
+const MAX_CONCURRENT_FILES = 2;
 const IDLE_TIMEOUT_MS = 15_000;
 
 const parseCsvBody = promisify(express.raw({ type: 'text/csv', limit: MAX_FILE_BYTES }));
-const limitLargeFiles = pLimit(MAX_CONCURRENT_LARGE_FILES);
+const limitSmallFiles = pLimit(MAX_CONCURRENT_FILES);
+const limitLargeFiles = pLimit(MAX_CONCURRENT_FILES);
 
 /** To bound memory, a large body is not read until `processFile` can run. */
 export async function processCsvUpload<Result>(
@@ -24,10 +26,12 @@ export async function processCsvUpload<Result>(
       fieldErrors: { file: 'This file is larger than 20 MB. Export a shorter date range.' },
     });
   }
-  const readAndProcessFile = () => readBody(request, response).then(processFile);
   // A chunked or compressed body has an unknown size.
   const isSmall = byteCount <= MAX_SMALL_FILE_BYTES && !request.headers['content-encoding'];
-  return isSmall ? readAndProcessFile() : limitLargeFiles(readAndProcessFile);
+  if (isSmall) {
+    return limitSmallFiles(processFile, await readBody(request, response));
+  }
+  return limitLargeFiles(() => readBody(request, response).then(processFile));
 }
 
 async function readBody(request: Request, response: Response): Promise<Buffer> {
