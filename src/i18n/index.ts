@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
+import { formatMidSentence } from './midSentence';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,3 +16,5 @@ void i18next.use(initReactI18next).init({
   // React Native renders text, not markup.
   interpolation: { escapeValue: false },
 });
+
+i18next.services.formatter?.add('midSentence', formatMidSentence);

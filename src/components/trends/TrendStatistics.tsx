@@ -25,7 +25,11 @@ export function TrendStatistics({ kind, statistics }: TrendStatisticsProps) {
       {groups.map((group) => (
         <ValueRow
           key={group.name}
-          label={t('trends.groupAverage', { group: t(`readings.contexts.${group.name}`) })}
+          label={
+            group.name === 'random'
+              ? t('trends.randomAverage')
+              : t('trends.groupAverage', { group: t(`readings.contexts.${group.name}`) })
+          }
         >
           <ReadingValue values={group.mean} variant="item" />
         </ValueRow>

@@ -22,7 +22,7 @@ export const account = {
     title: 'Delete account',
     exportFirst: 'Keep a copy first',
     removed: {
-      title: 'What goes right away',
+      title: 'What we delete right away',
       patient: [
         'Your profile, readings and meters, also from this phone',
         'All sharing, by you and with you',

@@ -41,7 +41,7 @@ export const appointments = {
   bookAgain: 'Book again',
   cancel: {
     action: 'Cancel visit',
-    deadline: 'You can cancel until {{time}}',
+    deadline: 'You can cancel until {{time, midSentence}}',
     expired: 'It’s too late to change or cancel here. If you can’t come, please tell the clinic.',
     title: 'Cancel this visit?',
     message: '{{time}} with {{name}}. Someone else can then book this time.',
@@ -68,7 +68,7 @@ export const appointments = {
     action: 'Rate this visit',
     own: 'Your rating',
     edit: 'Edit rating',
-    editDeadline: 'You can change it until {{time}}',
+    editDeadline: 'You can change it until {{time, midSentence}}',
     editExpired: 'The 7 days for changing it have passed.',
     starCount_one: '{{count}} star',
     starCount_other: '{{count}} stars',

@@ -14,10 +14,10 @@ export const auth = {
   sendCode: 'Send code',
   signingIn: 'Signing you in…',
   code: {
-    title: 'Check your e-mail',
+    title: 'Check your inbox',
     sentTo: 'Enter the 6-digit code we sent to',
     label: '6-digit code',
-    help: 'You can also tap the button in the e-mail. Nothing there? Look in your spam.',
+    help: 'You can also tap the button in our message. If it hasn’t arrived, look in your spam folder.',
     resend: 'Send a new code',
     resendIn_one: 'New code available in {{count}} second',
     resendIn_other: 'New code available in {{count}} seconds',

@@ -23,10 +23,10 @@ export const common = {
   loading: 'Loading',
   loadFailed: 'This didn’t load',
   refreshFailed: 'Couldn’t refresh',
-  staleData: 'What you see may be out of date. Tap to try again.',
+  staleData: 'This may be out of date. Tap to try again.',
   offline: {
     title: 'You’re offline',
-    message: 'This needs an internet connection. Check Wi-Fi or mobile data.',
+    message: 'Connect to Wi-Fi or mobile data, then try again.',
   },
   timeout: { title: 'This is taking too long', message: 'Your connection may be slow right now.' },
   mapUnavailable: 'The map isn’t available',

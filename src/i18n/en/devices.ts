@@ -2,8 +2,8 @@ export const devices = {
   title: 'Devices',
   paired: 'Your devices',
   kinds: { glucometer: 'Glucometer', bp_monitor: 'Blood pressure monitor' },
-  lastSync: 'Last sync: {{age}}',
-  neverSynced: 'Not synced yet',
+  lastSync: 'Last synced {{age, midSentence}}',
+  neverSynced: 'No full sync yet',
   add: 'Pair another meter',
   choose: 'Which meter are you using?',
   bluetooth: {
@@ -86,7 +86,7 @@ export const devices = {
     skippedTitle: 'Skipped',
     hi: 'HI (too high to measure)',
     lo: 'LO (too low to measure)',
-    futureRecord: '{{value}} · dated in the future ({{time}})',
+    futureRecord: '{{value}} · dated in the future ({{time, midSentence}})',
   },
   skipReasons: {
     out_of_range_one: '1 value out of range',

@@ -6,7 +6,7 @@ export const doctor = {
     title: 'We’re verifying your profile',
     message: 'Patients can find and book you once that’s done. You can already set your hours.',
   },
-  feePerAppointment: '{{fee}} a visit',
+  feePerAppointment: '{{fee}}\u00A0a\u00A0visit',
   about: 'About',
   clinic: 'Clinic',
   openInMaps: 'Open in Maps',

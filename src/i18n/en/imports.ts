@@ -56,7 +56,11 @@ export const imports = {
     message: '{{reason}} Nothing is added twice.',
   },
   result: { title: '{{readings}} imported', openHealth: 'See my readings' },
-  history: { title: 'Earlier imports', unnamedFile: 'CSV file', time: 'Imported: {{time}}' },
+  history: {
+    title: 'Earlier imports',
+    unnamedFile: 'CSV file',
+    time: 'Imported {{time, midSentence}}',
+  },
   undo: {
     action: 'Undo import',
     label: 'Undo import of {{name}}',

@@ -29,14 +29,14 @@ export const notifications = {
     message: '{{name}} cancelled a visit.',
   },
   appointment_reminder: { title: 'Visit reminder', message: 'Your visit with {{name}}' },
-  previousTime: 'Old time: {{time}}',
+  previousTime: 'Moved from {{time, midSentence}}',
   cancelReason: 'Reason: {{reason}}',
   cancelledLater: 'This visit has since been cancelled.',
   localReminder: 'You have a visit coming up. Tap for the time and place.',
   reading_alert: {
     low: { glucose: 'Low glucose alert', bp: 'Low blood pressure alert' },
     very_high: { glucose: 'Very high glucose alert', bp: 'Very high blood pressure alert' },
-    message: 'Check in with {{name}}.',
+    message: 'Check how {{name}} is doing.',
   },
   reading_summary: {
     title_one: '{{count}} earlier {{flags}} reading',

@@ -20,6 +20,7 @@ export const profile = {
   ],
   otherConditions: 'Other conditions',
   otherConditionsHint: 'Separate them with commas.',
+  unitsHint: 'Choose the unit that your meter shows.',
   patientPrivacy:
     'Doctors you book see your name, year of birth and sex. They see your conditions only if you share all your readings with them.',
   addPhoto: 'Add a photo',

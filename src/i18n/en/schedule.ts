@@ -13,9 +13,10 @@ export const schedule = {
   },
   emptyDay: {
     past: 'No visits on this day',
-    today: 'No more slots today',
-    future: 'No slots on this day',
+    finished: 'No more slots today',
+    noSlots: 'No slots on this day',
   },
+  showNextDay: 'Next slots: {{date, midSentence}}',
   addSlotsOnDay: 'Add slots on this day',
   takeDayOff: 'Take the day off',
   slot: {
@@ -55,7 +56,7 @@ export const schedule = {
     startTime: 'From',
     endTime: 'Until',
     duration: 'Length of a visit',
-    rangeTooShort: 'End late enough for at least one visit',
+    rangeTooShort: 'Choose a later time, so that one visit fits',
     rangeInPast: 'These hours have already passed',
     noSlots: 'No slots in these hours',
     slotCount_one: '{{count}} slot',

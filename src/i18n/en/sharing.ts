@@ -32,7 +32,7 @@ export const sharing = {
     ready: 'Your invite is ready',
     summary: { relative: 'For a relative · {{scope}}', doctor: 'For a doctor · {{scope}}' },
     codeLabel: 'Invite code {{characters}}',
-    expiry: 'Works once. Expires: {{time}}',
+    expiry: 'Works once. Expires {{time, midSentence}}.',
     send: 'Send code',
     sendFailed: 'The code couldn’t be sent. Copy it instead.',
     message:
@@ -50,9 +50,10 @@ export const sharing = {
   grants: {
     title: 'Who can see your readings',
     emptyTitle: 'Only you can see your readings',
-    emptyMessage: 'Invite a relative or your doctor. You choose what they see, and for how long.',
+    emptyMessage:
+      'Invite a relative or your doctor. You choose what they see and can stop at any time.',
     awaitingAcceptance: 'Nobody yet. We’ll tell you when your invite is accepted.',
-    lastViewed: 'Last viewed: {{age}}',
+    lastViewed: 'Last viewed {{age, midSentence}}',
     neverViewed: 'Hasn’t looked yet',
     change: 'Change',
     changeLabel: 'Change what {{name}} can see',
@@ -92,8 +93,8 @@ export const sharing = {
       doctor: 'Patients can share their readings from a visit with you, or send you a code.',
     },
     weekAverage: '7-day average {{value}}',
-    alert: '{{flag}}: {{value}} · {{age}}',
-    appointment: 'Visit: {{time}}',
+    alert: '{{flag}}: {{value}} · {{age, midSentence}}',
+    appointment: 'Visit: {{time, midSentence}}',
   },
   view: {
     open: 'View readings',

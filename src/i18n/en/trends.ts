@@ -10,7 +10,7 @@ export const trends = {
   touchHint: 'Touch the chart to read a value',
   normalBand: { glucose: 'Normal non-fasting range', bp: 'Normal range' },
   range: 'Lowest to highest',
-  extremes: 'Lowest {{min}} · highest {{max}}',
+  extremes: 'Lowest\u00A0{{min}} · highest\u00A0{{max}}',
   summary:
     '{{kind}} chart, {{period}}. {{readings}}. Average {{mean}}, lowest {{min}}, highest {{max}}.',
   percent: '{{value}}%',
@@ -18,4 +18,5 @@ export const trends = {
   flagCount: '{{flag}} {{countText}}',
   seriesRange: '{{series}} range',
   groupAverage: '{{group}} average',
+  randomAverage: 'Average at other times',
 } as const;

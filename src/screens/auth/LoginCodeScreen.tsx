@@ -17,6 +17,7 @@ import { useRequestLoginCode, useSignIn } from '../../hooks/account/session';
 import type { ScreenProps } from '../../navigation/types';
 import { isTransientFailure } from '../../services/ApiError';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { formatEmail } from '../../utils/format/email';
 import { showErrorToast, showToast } from '../../utils/toast';
 
 export function LoginCodeScreen({ route }: ScreenProps<'LoginCode'>) {
@@ -67,7 +68,7 @@ export function LoginCodeScreen({ route }: ScreenProps<'LoginCode'>) {
               {t('auth.code.sentTo')}
             </Text>
             <Text variant="heading" isCentered style={styles.email}>
-              {email}
+              {formatEmail(email)}
             </Text>
           </View>
           <CodeInput

@@ -70,7 +70,7 @@ describe('a recurrence rule', () => {
 
     await chooseOption('20 min');
 
-    expect(screen.queryByText('End late enough for at least one visit')).toBeNull();
+    expect(screen.queryByText('Choose a later time, so that one visit fits')).toBeNull();
   });
 });
 

@@ -14,6 +14,7 @@ import { Text } from '../../components/common/Text';
 import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { useCurrentRole, useCurrentUser, useDeleteAccount } from '../../hooks/account/session';
 import type { Role } from '../../services/schema.generated';
+import { formatEmail } from '../../utils/format/email';
 
 const OUTCOME_ICONS = {
   removed: { name: 'close-circle', color: 'danger' },
@@ -49,7 +50,7 @@ export function DeleteAccountScreen() {
   async function handleDelete() {
     const isConfirmed = await requestConfirmation({
       title: t('account.deletion.confirmTitle'),
-      message: t('account.deletion.confirmMessage', { email: user.email }),
+      message: t('account.deletion.confirmMessage', { email: formatEmail(user.email) }),
       confirmLabel: t('account.deletion.confirm'),
       cancelLabel: t('account.deletion.cancel'),
       isDestructive: true,

@@ -68,9 +68,13 @@ export function formatRelativeDate(date: LocalDate, timeZone?: TimeZone): string
   }
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, '\u00A0');
+}
+
 /** Uses no-break spaces, so that "PM" never wraps to a line of its own. */
 export function formatTime(instant: Instant, timeZone?: TimeZone): string {
-  return TIME_FORMAT.format(getWallClock(instant, timeZone)).replace(/\s/g, '\u00A0');
+  return preventLineBreaks(TIME_FORMAT.format(getWallClock(instant, timeZone)));
 }
 
 /** Returns text such as "Today, 3:30 PM". */
@@ -79,9 +83,10 @@ export function formatDateTime(instant: Instant, timeZone?: TimeZone): string {
   return `${date}, ${formatTime(instant, timeZone)}`;
 }
 
-/** Turns "America/New_York" into "New York time". */
+/** Turns "America/New_York" into "New York time", with no-break spaces. */
 export function formatTimeZone(timeZone: string): string {
-  return t('common.timeZone', { city: timeZone.replace(/.*\//, '').replaceAll('_', ' ') });
+  const city = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+  return preventLineBreaks(t('common.timeZone', { city }));
 }
 
 /** Like `formatDateTime`, and names the clinic's time zone when the phone's differs. */

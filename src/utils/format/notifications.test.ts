@@ -37,7 +37,7 @@ describe('appointments', () => {
       'Visit rescheduled',
       'Maria Alvarez moved a visit to a new time.',
       'Wed, Feb 3, 9:00 AM',
-      'Old time: Tomorrow, 11:00 AM',
+      'Moved from tomorrow, 11:00 AM',
     ]);
   });
 
@@ -60,7 +60,7 @@ describe('alerts', () => {
 
     expect(formatLines(alert, buildPatient({ units: 'mmol' }))).toEqual([
       'Low glucose alert',
-      'Check in with George Tanaka.',
+      'Check how George Tanaka is doing.',
       '3.1 mmol/L · Today, 4:00 PM (their time)',
     ]);
   });
@@ -76,7 +76,7 @@ describe('alerts', () => {
 
     expect(formatLines(buildAlert(reading))).toEqual([
       'Very high blood pressure alert',
-      'Check in with George Tanaka.',
+      'Check how George Tanaka is doing.',
       '185/110 mmHg · Today, 10:00 AM',
     ]);
   });
