@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
@@ -19,28 +18,25 @@ interface DaySelectorProps {
   slotsByDate?: SlotsByDate;
   timeZone: string;
   now: number;
+  stripKey: number;
   onSelect: (date: LocalDate) => void;
+  /** Selects a date that may be outside the visible part of the strip. */
+  onScrollToDate: (date: LocalDate) => void;
 }
 
 export function DaySelector(props: DaySelectorProps) {
-  const { dates, selectedDate, slotsByDate, timeZone, now, onSelect } = props;
+  const { dates, selectedDate, slotsByDate, timeZone, now, stripKey, onSelect, onScrollToDate } =
+    props;
   const { t } = useTranslation();
-  // DayStrip scrolls to the selected day only when it mounts.
-  const [stripKey, setStripKey] = useState(0);
   const today = getLocalDate(now, timeZone);
   const days = dates.map((date) => ({
     date,
     caption: slotsByDate ? formatDayCaption(slotsByDate[date] ?? [], now) : '–',
   }));
 
-  function scrollToDate(date: LocalDate) {
-    onSelect(date);
-    setStripKey(stripKey + 1);
-  }
-
   return (
     <>
-      <ScheduleToolbar selectedDate={selectedDate} onPickDate={scrollToDate} />
+      <ScheduleToolbar selectedDate={selectedDate} onPickDate={onScrollToDate} />
       <DayStrip
         key={stripKey}
         days={days}
@@ -60,7 +56,7 @@ export function DaySelector(props: DaySelectorProps) {
             label={t('common.today')}
             variant="link"
             isCompact
-            onPress={() => scrollToDate(today)}
+            onPress={() => onScrollToDate(today)}
           />
         )}
       </Row>

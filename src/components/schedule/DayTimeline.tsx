@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { ScheduleSlot } from '../../services/schema.generated';
+import type { SlotsByDate } from '../../hooks/schedule/queries';
 import { hasStarted, isBookable } from '../../utils/appointmentState';
+import { formatRelativeDate } from '../../utils/format/dates';
 import { countDaysFromToday, type LocalDate } from '../../utils/localTime';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -10,14 +11,16 @@ import { SlotRow } from './SlotRow';
 
 interface DayTimelineProps {
   date: LocalDate;
-  slots: ScheduleSlot[];
+  slotsByDate: SlotsByDate;
   timeZone: string;
   now: number;
+  onSelectDate: (date: LocalDate) => void;
 }
 
-export function DayTimeline({ date, slots, timeZone, now }: DayTimelineProps) {
+export function DayTimeline({ date, slotsByDate, timeZone, now, onSelectDate }: DayTimelineProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const slots = slotsByDate[date] ?? [];
   const dayOffset = countDaysFromToday(date, timeZone);
   // A slot that passed without a booking allows no action.
   const rows = slots
@@ -51,9 +54,19 @@ export function DayTimeline({ date, slots, timeZone, now }: DayTimelineProps) {
     </ButtonRow>
   );
   if (rows.length === 0) {
-    const title = t(dayOffset === 0 ? 'schedule.emptyDay.today' : 'schedule.emptyDay.future');
+    const title = t(slots.length > 0 ? 'schedule.emptyDay.finished' : 'schedule.emptyDay.noSlots');
+    const nextDate = Object.keys(slotsByDate)
+      .sort()
+      .find((slotDate) => slotDate > date);
     return (
       <EmptyState icon="calendar-clear-outline" title={title}>
+        {nextDate !== undefined && (
+          <Button
+            label={t('schedule.showNextDay', { date: formatRelativeDate(nextDate, timeZone) })}
+            isCompact
+            onPress={() => onSelectDate(nextDate)}
+          />
+        )}
         {actions}
       </EmptyState>
     );

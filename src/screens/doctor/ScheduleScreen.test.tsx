@@ -47,6 +47,20 @@ describe('days', () => {
     expect(screen.getByRole('button', { name: 'Block 1:00 AM' })).toBeVisible();
   });
 
+  it('without slots link to the next day that has some', async () => {
+    await renderSchedule({ slots: [buildSlot({ starts_at: '2027-02-08T09:00-05:00' })] });
+
+    await pressButton('Next slots: Mon, Feb 8');
+
+    expect(screen.getByRole('button', { name: 'Block 9:00 AM' })).toBeVisible();
+  });
+
+  it("report when today's slots have passed", async () => {
+    await renderSchedule({ slots: [buildSlot({ starts_at: '2027-02-01T09:00-05:00' })] });
+
+    expect(screen.getByText('No more slots today')).toBeVisible();
+  });
+
   it('include the past week', async () => {
     await renderSchedule({ appointments: [buildPastAppointment()] });
 
@@ -102,7 +116,7 @@ describe('slots', () => {
 
     await pressButton('Yes, remove');
 
-    expect(screen.getByText('No more slots today')).toBeVisible();
+    expect(screen.getByText('No slots on this day')).toBeVisible();
   });
 });
 

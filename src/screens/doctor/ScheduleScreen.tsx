@@ -27,6 +27,8 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
   const today = getLocalDate(now, timeZone);
   // Undefined while today is selected, so that the selection advances at midnight.
   const [chosenDate, setChosenDate] = useState<LocalDate>();
+  // DayStrip scrolls to the selected day only when it mounts.
+  const [stripKey, setStripKey] = useState(0);
   const date = chosenDate ?? today;
   const range = getScheduleRange(date, timeZone);
   const scheduleQuery = useSchedule(range);
@@ -35,6 +37,15 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
 
   function refetchAll() {
     return Promise.all([scheduleQuery.refetch(), awaitingQuery.refetch(), accountQuery.refetch()]);
+  }
+
+  function selectDate(newDate: LocalDate) {
+    setChosenDate(newDate === today ? undefined : newDate);
+  }
+
+  function scrollToDate(newDate: LocalDate) {
+    selectDate(newDate);
+    setStripKey(stripKey + 1);
   }
 
   const addButton = (
@@ -61,16 +72,19 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
           slotsByDate={scheduleQuery.data}
           timeZone={timeZone}
           now={now}
-          onSelect={(newDate) => setChosenDate(newDate === today ? undefined : newDate)}
+          stripKey={stripKey}
+          onSelect={selectDate}
+          onScrollToDate={scrollToDate}
         />
         <TimeZoneNote instant={now} timeZone={timeZone} />
         <QueryContent query={{ ...scheduleQuery, refetch: refetchAll }}>
           {(slotsByDate) => (
             <DayTimeline
               date={date}
-              slots={slotsByDate[date] ?? []}
+              slotsByDate={slotsByDate}
               timeZone={timeZone}
               now={now}
+              onSelectDate={scrollToDate}
             />
           )}
         </QueryContent>
