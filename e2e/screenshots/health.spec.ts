@@ -63,6 +63,14 @@ test('first readings, offline', async ({ openApp, server }) => {
   await captureScreen(page, 'account-sign-out-unsent');
 });
 
+test('a glucose value in the other unit', async ({ openApp, server }) => {
+  const page = await openHealth(openApp, await createPatient(server));
+  await addGlucose(page, '22');
+  await captureScreen(page, 'reading-form-unit-confirmation');
+  await pressButton(page, 'No, choose the unit');
+  await captureScreen(page, 'reading-form-unit-choice');
+});
+
 test('rejected reading', async ({ openApp, server }) => {
   const page = await openHealth(openApp, TEST_LOGINS.patient);
   await page.clock.setSystemTime('2027-02-01T18:00:00Z');

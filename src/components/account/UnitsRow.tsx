@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useUpdateAccount } from '../../hooks/account/profile';
 import { useCurrentUser } from '../../hooks/account/session';
-import { unitsValues } from '../../services/schema.generated';
+import { listUnitsOptions } from '../../utils/glucoseUnits';
 import { showErrorToast } from '../../utils/toast';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
@@ -16,7 +16,7 @@ export function UnitsRow() {
   return (
     <Select
       label={t('account.units')}
-      options={unitsValues.map((value) => ({ value, label: t(`readings.units.${value}`) }))}
+      options={listUnitsOptions()}
       value={user.units}
       onChange={(units) => updateAccount.mutate({ units }, { onError: showErrorToast })}
     >

@@ -1,7 +1,14 @@
 import { t } from 'i18next';
 import type { DefaultValues } from 'react-hook-form';
 import { array, object, string, type InferType } from 'yup';
-import { sexValues, type User, type UserChanges } from '../../services/schema.generated';
+import {
+  sexValues,
+  unitsValues,
+  type User,
+  type UserChanges,
+} from '../../services/schema.generated';
+import { getRegionUnits } from '../../utils/glucoseUnits';
+import { phoneLocale } from '../../utils/locale';
 
 /** Offered as chips. Any other condition is typed. */
 export const COMMON_CONDITIONS: readonly string[] = t('profile.commonConditions', {
@@ -17,6 +24,7 @@ export const patientFormSchema = object({
   sex: string().oneOf(sexValues).required(t('profile.sexRequired')),
   commonConditions: array(string().defined()).defined(),
   conditions: string().defined(),
+  units: string().oneOf(unitsValues).required(),
 });
 
 export type PatientFormValues = InferType<typeof patientFormSchema>;
@@ -29,6 +37,7 @@ export function getPatientFormDefaults(user: User): DefaultValues<PatientFormVal
     sex: user.sex ?? undefined,
     commonConditions: user.conditions.filter(isCommon),
     conditions: user.conditions.filter((condition) => !isCommon(condition)).join(', '),
+    units: user.role === null ? getRegionUnits(phoneLocale.regionCode) : user.units,
   };
 }
 
@@ -40,5 +49,6 @@ export function convertToUserChanges(values: PatientFormValues): UserChanges {
     birth_year: Number(values.birth_year),
     sex: values.sex,
     conditions: [...new Set([...values.commonConditions, ...typedConditions])].filter(Boolean),
+    units: values.units,
   };
 }

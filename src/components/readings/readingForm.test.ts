@@ -27,6 +27,7 @@ const MMOL_ERRORS = ['Glucose must be between 1.1 and 33.3 mmol/L'];
 it.each([
   ['19', 'mgdl', MGDL_ERRORS],
   ['20', 'mgdl', []],
+  ['22,5', 'mgdl', ['Values in mg/dL have no decimals']],
   ['600', 'mgdl', []],
   ['601', 'mgdl', MGDL_ERRORS],
   ['', 'mgdl', MGDL_ERRORS],

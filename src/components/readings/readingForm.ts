@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { date, object, string, ValidationError, type InferType } from 'yup';
 import {
   mealContextValues,
@@ -34,11 +35,26 @@ export type ReadingFormValues = InferType<typeof fieldsSchema>;
 export function createReadingFormSchema(units: GlucoseUnits) {
   return fieldsSchema.test((values) => {
     const errors = Object.entries({
+      ...validateGlucoseUnits(values, units),
       ...validateValues(parseValues(values, units), units),
       ...validateMeasurementTime(values.measured_at, new Date()),
     }).map(([name, message]) => new ValidationError(message, undefined, name));
     return errors.length === 0 || new ValidationError(errors);
   });
+}
+
+/** Whether `glucoseText`, typed as mg/dL, is also a valid value in mmol/L. */
+export function isPossiblyMmol(glucoseText: string, units: GlucoseUnits): boolean {
+  const glucoseMgdl = convertToMgdl(parseNumber(glucoseText), 'mmol');
+  const errors = validateValues({ kind: 'glucose', glucose_mgdl: glucoseMgdl });
+  return units === 'mgdl' && errors.glucose_mgdl === undefined;
+}
+
+function validateGlucoseUnits({ kind, glucose_mgdl }: ReadingFormValues, units: GlucoseUnits) {
+  const isFractional = !Number.isInteger(parseNumber(glucose_mgdl));
+  return kind === 'glucose' && isFractional && isPossiblyMmol(glucose_mgdl, units)
+    ? { glucose_mgdl: t('readings.unitsCheck.fractionalValue') }
+    : {};
 }
 
 export function getReadingFormDefaults(

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, openScreen, pressButton, pressElement } from '../../../test/actions';
+import { buildPatient } from '../../../test/factories/accounts';
 import { renderApp } from '../../../test/renderApp';
+
+jest.mock('../../utils/locale', () => ({
+  ...jest.requireActual('../../utils/locale'),
+  phoneLocale: { languageTag: 'en-AU', regionCode: 'AU' },
+}));
 
 async function renderForm() {
   const app = await renderApp();
@@ -20,6 +26,23 @@ it('saves chosen and typed conditions together', async () => {
     'Asthma',
     'Gout',
   ]);
+});
+
+it("preselects the glucose units of the phone's region during setup", async () => {
+  const { api } = await renderApp({ user: buildPatient({ role: null }) });
+  await pressButton(/Patient or family member/);
+
+  await pressButton('Save and continue');
+
+  expect(api.getRequests('PATCH /me')[0].body.units).toBe('mmol');
+});
+
+it('keeps the glucose units of an existing account', async () => {
+  const { api } = await renderForm();
+
+  await pressButton('Save changes');
+
+  expect(api.getRequests('PATCH /me')[0].body.units).toBe('mgdl');
 });
 
 it('closes after saving, without the discard prompt', async () => {

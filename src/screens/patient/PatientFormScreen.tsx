@@ -17,6 +17,7 @@ import { ProfileForm } from '../../components/profile/ProfileForm';
 import { useUpdateAccount } from '../../hooks/account/profile';
 import { useCurrentUser } from '../../hooks/account/session';
 import { sexValues } from '../../services/schema.generated';
+import { listUnitsOptions } from '../../utils/glucoseUnits';
 
 export function PatientFormScreen() {
   const { t } = useTranslation();
@@ -57,6 +58,15 @@ export function PatientFormScreen() {
           label={t('profile.sex')}
           options={sexValues.map((value) => ({ value, label: t(`profile.sexes.${value}`) }))}
         />
+        {user.role === null && (
+          <ChoiceField
+            control={control}
+            name="units"
+            label={t('account.units')}
+            hint={t('profile.unitsHint')}
+            options={listUnitsOptions()}
+          />
+        )}
       </Card>
       <Card>
         <MultipleChoiceField

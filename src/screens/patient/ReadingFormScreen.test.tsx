@@ -156,3 +156,38 @@ it('announces the guidance to screen readers', async () => {
     'Your blood sugar is low',
   );
 });
+
+describe('a value typed as mg/dL that is valid in mmol/L', () => {
+  it.each([
+    ['6,2', 'Glucose, 112 mg/dL, Normal, Today, 10:10 AM'],
+    ['22,5', 'Glucose, 405 mg/dL, Very high, Today, 10:10 AM'],
+  ])('converts %s after the user chooses mmol/L', async (text, expected) => {
+    await renderHealth();
+    await addGlucose(text);
+
+    await chooseOption('mmol/L');
+    await pressButton('Save reading');
+
+    expect(listRowLabels()).toEqual([expected]);
+  });
+
+  it('is saved after the user confirms mg/dL', async () => {
+    await renderHealth();
+    await addGlucose('33');
+
+    await pressButton('Yes, save as mg/dL');
+
+    expect(screen.getByText('Your blood sugar is very low')).toBeVisible();
+  });
+
+  it('is not saved when the user declines mg/dL', async () => {
+    const readings = [];
+    await renderHealth({ readings });
+    await addGlucose('22');
+
+    await pressButton('No, choose the unit');
+
+    expect(readings).toEqual([]);
+    expect(screen.getByText('Which unit does your meter show?')).toBeVisible();
+  });
+});

@@ -8,15 +8,18 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
+import { BloodPressureFields } from '../../components/readings/BloodPressureFields';
+import { GlucoseFields } from '../../components/readings/GlucoseFields';
 import { listKindOptions } from '../../components/readings/kindOptions';
 import {
   createReading,
   createReadingFormSchema,
   editReading,
   getReadingFormDefaults,
+  isPossiblyMmol,
   type ReadingFormValues,
 } from '../../components/readings/readingForm';
-import { BloodPressureFields, GlucoseFields } from '../../components/readings/ValueFields';
+import { useConfirmation } from '../../contexts/ConfirmationContext';
 import { useCurrentUser } from '../../hooks/account/session';
 import { useNow } from '../../hooks/common/useNow';
 import { useEnqueueOperation } from '../../hooks/readings/uploadQueue';
@@ -32,7 +35,8 @@ export function ReadingFormScreen({ navigation, route }: ScreenProps<'ReadingFor
   const { reading: original, kind: initialKind = original?.kind ?? 'glucose' } = route.params ?? {};
   const isNew = original === undefined;
   const { t } = useTranslation();
-  const { units } = useCurrentUser();
+  const [units, setUnits] = useState(useCurrentUser().units);
+  const requestConfirmation = useConfirmation();
   const now = useNow();
   const enqueueOperation = useEnqueueOperation();
   // One id per form, so that a repeated submission cannot add a second reading.
@@ -43,7 +47,6 @@ export function ReadingFormScreen({ navigation, route }: ScreenProps<'ReadingFor
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
-  const ValueFields = kind === 'glucose' ? GlucoseFields : BloodPressureFields;
   const isFromOtherZone =
     !isNew && differsFromPhoneTime(original.measured_at, original.utc_offset_minutes);
 
@@ -59,7 +62,23 @@ export function ReadingFormScreen({ navigation, route }: ScreenProps<'ReadingFor
     form.clearErrors();
   }
 
+  // From 20 to 33, the two units lead to opposite guidance.
+  async function confirmUnits(glucoseText: string): Promise<boolean> {
+    if (!form.getFieldState('glucose_mgdl').isDirty || !isPossiblyMmol(glucoseText, units)) {
+      return true;
+    }
+    return requestConfirmation({
+      title: t('readings.unitsCheck.title'),
+      message: t('readings.unitsCheck.message', { value: glucoseText }),
+      confirmLabel: t('readings.unitsCheck.confirm'),
+      cancelLabel: t('readings.unitsCheck.cancel'),
+    });
+  }
+
   async function handleSubmit(values: ReadingFormValues) {
+    if (values.kind === 'glucose' && !(await confirmUnits(values.glucose_mgdl))) {
+      return;
+    }
     const operation: Operation = isNew
       ? { type: 'createReading', reading: createReading(newId, values, units) }
       : { type: 'updateReading', reading: editReading(original, values, units) };
@@ -89,7 +108,11 @@ export function ReadingFormScreen({ navigation, route }: ScreenProps<'ReadingFor
           onChange={handleKindChange}
         />
       )}
-      <ValueFields form={form} autoFocus={isNew} />
+      {kind === 'glucose' ? (
+        <GlucoseFields form={form} autoFocus={isNew} units={units} onUnitsChange={setUnits} />
+      ) : (
+        <BloodPressureFields form={form} autoFocus={isNew} />
+      )}
       <Card>
         <DateTimeField
           control={control}

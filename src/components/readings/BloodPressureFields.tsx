@@ -1,50 +1,20 @@
 import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCurrentUser } from '../../hooks/account/session';
-import { mealContextValues } from '../../services/schema.generated';
 import { READING_LIMITS } from '../../utils/readingRules';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
+import { Text } from '../common/Text';
 import { FieldError } from '../forms/FieldError';
-import { SelectField } from '../forms/SelectField';
 import type { ReadingFormValues } from './readingForm';
 import { ValueInput } from './ValueInput';
 
-interface ValueFieldsProps {
+interface BloodPressureFieldsProps {
   form: UseFormReturn<ReadingFormValues>;
   autoFocus: boolean;
 }
 
-export function GlucoseFields({ form: { control }, autoFocus }: ValueFieldsProps) {
-  const { t } = useTranslation();
-  const { units } = useCurrentUser();
-  const message = useFormState({ control }).errors.glucose_mgdl?.message;
-
-  return (
-    <Card>
-      <ValueInput
-        control={control}
-        name="glucose_mgdl"
-        unit={t(`readings.units.${units}`)}
-        inputMode={units === 'mmol' ? 'decimal' : 'numeric'}
-        autoFocus={autoFocus}
-      />
-      {message !== undefined && <FieldError message={message} />}
-      <SelectField
-        control={control}
-        name="meal_context"
-        label={t('readings.fields.meal_context')}
-        options={mealContextValues.map((value) => ({
-          value,
-          label: t(`readings.contexts.${value}`),
-        }))}
-      />
-    </Card>
-  );
-}
-
-export function BloodPressureFields({ form, autoFocus }: ValueFieldsProps) {
+export function BloodPressureFields({ form, autoFocus }: BloodPressureFieldsProps) {
   const { t } = useTranslation();
   const { control } = form;
   const { errors, isSubmitted } = useFormState({ control });
@@ -84,12 +54,13 @@ export function BloodPressureFields({ form, autoFocus }: ValueFieldsProps) {
           unit={t('readings.units.mmhg')}
           onChangeText={handleDiastolicChange}
         />
-        <ValueInput
-          control={control}
-          name="pulse"
-          unit={`${t('readings.units.bpm')}\n${t('common.optional')}`}
-        />
+        <ValueInput control={control} name="pulse" unit={t('readings.units.bpm')} />
       </Row>
+      {messages.length === 0 && (
+        <Text variant="caption" color="secondaryText" isCentered>
+          {t('readings.form.pressureHint')}
+        </Text>
+      )}
       {messages.map((message) => (
         <FieldError key={message} message={message} />
       ))}
