@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
@@ -13,12 +13,16 @@ import type { ScreenProps } from '../../navigation/types';
 import { granteeRoleValues, type GranteeRole, type Scope } from '../../services/schema.generated';
 
 const ROLE_ICONS = { relative: 'people', doctor: 'medkit' } as const;
+/** The second press of a double tap would otherwise reach the previous screen's Invite button. */
+const CLOSE_DELAY_MS = 400;
 
 export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
   const { t } = useTranslation();
   const createInvite = useCreateInvite();
   const [role, setRole] = useState<GranteeRole>('relative');
   const [scope, setScope] = useState<Scope>('both');
+  // Own state, because the mutation's isPending changes only after a timer tick.
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const roleOptions = granteeRoleValues.map((value) => ({
     value,
     icon: ROLE_ICONS[value],
@@ -26,8 +30,17 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
     description: t(`sharing.roles.${value}.description`),
   }));
 
+  useEffect(() => {
+    if (!createInvite.isSuccess) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => navigation.goBack(), CLOSE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [createInvite.isSuccess, navigation]);
+
   function handleCreate() {
-    createInvite.mutate({ grantee_role: role, scope }, { onSuccess: () => navigation.goBack() });
+    setIsSubmitting(true);
+    createInvite.mutate({ grantee_role: role, scope }, { onError: () => setIsSubmitting(false) });
   }
 
   return (
@@ -36,7 +49,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
       footer={
         <Button
           label={t('sharing.invite.create')}
-          isLoading={createInvite.isPending}
+          isLoading={isSubmitting}
           onPress={handleCreate}
         />
       }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 import { advanceTime, chooseOption, openTab, pressButton } from '../../../test/actions';
@@ -26,10 +26,35 @@ describe('an invite', () => {
     await chooseOption('Doctor');
     await chooseOption('Glucose');
     await pressButton('Create invite code');
+    await advanceTime(500);
 
     expect(screen.getByLabelText(CODE_LABEL)).toBeVisible();
     expect(screen.getByText('For a doctor · glucose only')).toBeVisible();
-    expect(screen.getByText('Works once. Expires: Wed, Feb 3, 10:10 AM')).toBeVisible();
+    expect(screen.getByText('Works once. Expires Wed, Feb 3, 10:10 AM.')).toBeVisible();
+  });
+
+  it('is created once when its button is pressed repeatedly', async () => {
+    const { api } = await renderSharing();
+    await pressButton('Invite');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Create invite code' }));
+    await pressButton('Create invite code');
+    await pressButton('Create invite code');
+    await advanceTime(500);
+
+    expect(api.getRequests('POST /invites')).toHaveLength(1);
+    expect(screen.getByLabelText(CODE_LABEL)).toBeVisible();
+  });
+
+  it('lists its default scope first', async () => {
+    await renderSharing();
+
+    await pressButton('Invite');
+
+    const [firstScope] = screen.getAllByRole('radio', {
+      name: /^(All readings|Glucose|Blood pressure)/,
+    });
+    expect(firstScope).toBeChecked();
   });
 
   it('is copied as the code alone', async () => {
@@ -87,7 +112,7 @@ describe('a grant', () => {
   it('shows when it was last viewed', async () => {
     await renderSharing({ grants: [buildGrant({ last_viewed_at: '2027-01-27T12:00:00.000Z' })] });
 
-    expect(screen.getByText('Last viewed: 5 days ago')).toBeVisible();
+    expect(screen.getByText('Last viewed 5 days ago')).toBeVisible();
   });
 
   it('changes its scope', async () => {
