@@ -24,6 +24,10 @@ export function ChartGrid({ kind, axis, xScale, yScale }: ChartGridProps) {
     (value) => value >= axis.min_value && value <= axis.max_value,
   );
 
+  // Before the chart's first layout, its padding exceeds its size.
+  if (right <= left || bottom <= top) {
+    return null;
+  }
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       {SERIES_BY_KIND[kind].map(({ name, normalRange: { low, high } }) => (

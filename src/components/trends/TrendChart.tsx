@@ -15,9 +15,10 @@ import {
 } from './chartData';
 import { ChartGrid } from './ChartGrid';
 import { SeriesMarks } from './SeriesMarks';
+import { extendToLastTick } from './timeTicks';
 
 /** Leaves room for the axis labels. */
-const PADDING = { top: 8, right: 14, bottom: 26, left: 32 };
+const PADDING = { top: 8, right: 20, bottom: 26, left: 32 };
 /** A finger that first moves this far vertically scrolls the screen instead. */
 const PAN_THRESHOLD: [number, number] = [-10, 10];
 
@@ -33,7 +34,7 @@ interface TrendChartProps {
 export function TrendChart({ kind, trend, summary, selectedItem, onSelect }: TrendChartProps) {
   const [scales, setScales] = useState<Scales>();
   const seriesList = SERIES_BY_KIND[kind];
-  const { items, data, domain } = useMemo(() => getChartInput(trend), [trend]);
+  const { items, data, axis, domain } = useMemo(() => getChartInput(trend), [trend]);
 
   function handleTouch({ x }: { x: number }) {
     onSelect(
@@ -52,7 +53,7 @@ export function TrendChart({ kind, trend, summary, selectedItem, onSelect }: Tre
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
-      {scales && <ChartGrid kind={kind} axis={trend.axis} {...scales} />}
+      {scales && <ChartGrid kind={kind} axis={axis} {...scales} />}
       <CartesianChart
         data={data}
         xKey="time"
@@ -92,12 +93,13 @@ export function TrendChart({ kind, trend, summary, selectedItem, onSelect }: Tre
   );
 }
 
-function getChartInput({ points, buckets, axis }: Trend) {
-  const items = [...points, ...buckets];
+function getChartInput(trend: Trend) {
+  const items = [...trend.points, ...trend.buckets];
+  const axis = extendToLastTick(trend.axis);
   const data = items.map((item) => ({ ...getItemValues(item), time: getItemTime(item) }));
   const x: [number, number] = [Date.parse(axis.starts_at), Date.parse(axis.ends_at)];
   const y: [number, number] = [axis.min_value, axis.max_value];
-  return { items, data, domain: { x, y } };
+  return { items, data, axis, domain: { x, y } };
 }
 
 const styles = StyleSheet.create({ chart: { height: 210 } });

@@ -113,6 +113,14 @@ it('reads out the reading nearest to a tap, until the user returns to the averag
   expect(screen.getByText('Average, last 7 days')).toBeVisible();
 });
 
+it('draws no axis before the chart has a size', async () => {
+  const reading = buildReading();
+
+  await renderHealth({ readings: [reading], trend: buildTrend(reading) });
+
+  expect(screen.UNSAFE_queryAllByType(SvgText)).toHaveLength(0);
+});
+
 it('summarizes the chart for screen readers', async () => {
   await renderChart(buildReading());
 

@@ -1,4 +1,4 @@
-import { getTimeTicks } from './timeTicks';
+import { extendToLastTick, getTimeTicks } from './timeTicks';
 
 it.each([
   ['2026-12-29T18:00', ['Wed', 'Thu', 'Fri', 'Sat', 'Sun', 'Mon', 'Tue']],
@@ -12,4 +12,13 @@ it.each([
   const ticks = getTimeTicks(Date.parse(start), Date.parse('2027-01-05T18:00'));
 
   expect(ticks.map(({ label }) => label)).toEqual(expected);
+});
+
+it.each([
+  ['2027-01-05T09:59', '2027-01-05T12:00'],
+  ['2027-01-05T18:00', '2027-01-05T18:00'],
+])('extends an axis that ends at %s to %s', (endTime, expected) => {
+  const axis = extendToLastTick({ ends_at: endTime });
+
+  expect(new Date(axis.ends_at)).toEqual(new Date(expected));
 });

@@ -3,6 +3,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
+import { max } from 'date-fns/max';
+import { startOfDay } from 'date-fns/startOfDay';
+import type { Trend } from '../../services/schema.generated';
 import { formatDate } from '../../utils/format/dates';
 import { getLocalDate } from '../../utils/localTime';
 
@@ -21,10 +24,7 @@ export function getTimeTicks(start: number, end: number): TimeTick[] {
   const isOnAxis = (date: Date) => date.getTime() >= start && date.getTime() <= end;
 
   if (dayCount <= MAX_DAY_COUNTS.monthDay) {
-    // A tick at noon is the nearest one to every reading of its day.
-    const days = eachDayOfInterval({ start, end })
-      .map((day) => addHours(day, 12))
-      .filter(isOnAxis);
+    const days = eachDayOfInterval({ start, end }).map(getDayTickDate).filter(isOnAxis);
     return dayCount <= MAX_DAY_COUNTS.weekday
       ? days.map((day) => createTick(day, 'weekday'))
       : downsampleDates(days).map((day) => createTick(day, 'monthDay'));
@@ -36,6 +36,17 @@ export function getTimeTicks(start: number, end: number): TimeTick[] {
   }
   const years = eachYearOfInterval({ start, end }).filter(isOnAxis);
   return downsampleDates(years).map((year) => createTick(year, 'year'));
+}
+
+/** Extends an axis that ends in the morning, so that it includes the tick of its last day. */
+export function extendToLastTick(axis: Trend['axis']): Trend['axis'] {
+  const endDate = new Date(axis.ends_at);
+  return { ...axis, ends_at: max([endDate, getDayTickDate(endDate)]).toISOString() };
+}
+
+/** A tick at noon is the nearest one to every reading of its day. */
+function getDayTickDate(date: Date): Date {
+  return addHours(startOfDay(date), 12);
 }
 
 function getMonthStep(dayCount: number): number {
