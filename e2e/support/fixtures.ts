@@ -7,14 +7,28 @@ import { signIn } from './actions';
 /** Monday 10:10 in Boston. The server's clock is frozen there, and each phone's starts there. */
 const START_TIME = '2027-02-01T15:10:00Z';
 
+/**
+ * Mirrors maxFontSizeMultiplier and allowFontScaling in src/, which react-native-web ignores.
+ * A later entry overrides an earlier one.
+ */
+const MAX_TEXT_SCALES = [
+  { selector: 'html, input, textarea', maxScale: 2 },
+  { selector: '[data-testid=header-text]', maxScale: 1.4 },
+  // The character boxes of CodeInput and InviteCard.
+  { selector: '[aria-hidden]:has(+ input), [aria-label^="Invite code "]', maxScale: 1.4 },
+  // The count on NotificationBell.
+  { selector: '[aria-label^=Notifications] + [aria-hidden]', maxScale: 1 },
+  { selector: '[role=tablist], [data-testid=avatar], [style*=ionicons]', maxScale: 1 },
+];
+
 /** Gives the page an iPhone's safe areas and the phone's text size setting. */
 async function emulatePhone(page, textScale) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 54, bottom: 24 } });
-  // Icons, avatars and the tab bar do not scale on a phone either.
-  const css = `
-    html, input, textarea { text-size-adjust: ${textScale * 100}% !important }
-    [role=tablist], [data-testid=avatar], [style*=ionicons] { text-size-adjust: 100% !important }`;
+  const css = MAX_TEXT_SCALES.map(
+    ({ selector, maxScale }) =>
+      `:where(${selector}) { text-size-adjust: ${Math.min(textScale, maxScale) * 100}% !important }`,
+  ).join('\n');
   await page.addInitScript((text) => {
     const sheet = new CSSStyleSheet();
     sheet.replaceSync(text);

@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { getPhotoUri } from '../../hooks/doctors/queries';
 import type { User } from '../../services/schema.generated';
+import { formatEmail } from '../../utils/format/email';
 import { Avatar } from '../common/Avatar';
 import { HeaderPanel } from '../common/HeaderPanel';
+import { HeaderText } from '../common/HeaderText';
 import { Row } from '../common/Row';
-import { Text } from '../common/Text';
 import { NotificationBell } from '../notifications/NotificationBell';
 
 export function AccountHeader({ user }: { user: User }) {
@@ -14,12 +15,10 @@ export function AccountHeader({ user }: { user: User }) {
       <Row gap="md" style={styles.row}>
         <Avatar name={user.name} photoUri={getPhotoUri(user.doctor_profile)} size={64} />
         <View style={styles.texts}>
-          <Text role="heading" variant="headline" color="onPrimary" numberOfLines={2}>
+          <HeaderText role="heading" variant="headline" numberOfLines={2}>
             {user.name}
-          </Text>
-          <Text color="onPrimary" numberOfLines={1}>
-            {user.email}
-          </Text>
+          </HeaderText>
+          <HeaderText numberOfLines={2}>{formatEmail(user.email)}</HeaderText>
         </View>
         <NotificationBell />
       </Row>

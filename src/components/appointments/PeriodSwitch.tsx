@@ -26,4 +26,4 @@ export function PeriodSwitch({ period, onChange }: PeriodSwitchProps) {
   );
 }
 
-const styles = StyleSheet.create({ container: { padding: spacing.lg, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({ container: { padding: spacing.lg, paddingBottom: 0 } });

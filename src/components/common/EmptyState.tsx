@@ -30,7 +30,7 @@ export function EmptyState({ icon, tone = 'info', title, message, children }: Em
         </Svg>
         <Icon name={icon} size={44} color={color} />
       </View>
-      <Text role="heading" variant="heading" isCentered>
+      <Text role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </Text>
       {message !== undefined && (
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: spacing.md,
   },
+  title: { maxWidth: 316, alignSelf: 'center' },
   actions: { gap: spacing.md, marginTop: spacing.lg },
 });

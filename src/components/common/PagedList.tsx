@@ -49,11 +49,13 @@ export function DerivedPagedList<Item extends { id: string }>(props: DerivedPage
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <>
           <StaleDataBanner query={query} />
           {header}
-        </View>
+          <View />
+        </>
       }
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       ListFooterComponent={
         <>
@@ -67,4 +69,8 @@ export function DerivedPagedList<Item extends { id: string }>(props: DerivedPage
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  // The list's gap would also follow an empty header. The margin cancels that gap, and the
+  // trailing View restores it only when the header has content.
+  header: { gap: spacing.md, marginBottom: -spacing.md },
+});

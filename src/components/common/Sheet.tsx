@@ -73,7 +73,7 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -91,4 +91,5 @@ const styles = StyleSheet.create({
   fullHeight: { flexGrow: 1 },
   titleRow: { padding: spacing.sm, paddingLeft: spacing.lg },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { HeaderPanel } from './HeaderPanel';
+import { HeaderText } from './HeaderText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import { Text } from './Text';
 
 interface StackHeaderProps {
   title: string;
@@ -30,13 +30,13 @@ export function StackHeader({ title, subtitle, action }: StackHeaderProps) {
           isInHeader
         />
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" color="onPrimary" isCentered numberOfLines={2}>
+          <HeaderText role="heading" variant="heading" isCentered numberOfLines={2}>
             {title}
-          </Text>
+          </HeaderText>
           {subtitle !== undefined && (
-            <Text color="onPrimary" isCentered numberOfLines={2}>
+            <HeaderText isCentered numberOfLines={2}>
               {subtitle}
-            </Text>
+            </HeaderText>
           )}
         </View>
         <View style={styles.action}>{action}</View>

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { HeaderPanel } from './HeaderPanel';
+import { HeaderText } from './HeaderText';
 import { Row } from './Row';
-import { Text } from './Text';
 
 const SEARCH_FIELD_OVERLAP = 26;
 
@@ -26,15 +26,13 @@ export function TabHeader({ title, overline, actions, searchField }: TabHeaderPr
         <Row>
           <View style={styles.texts}>
             {typeof overline === 'string' ? (
-              <Text color="onPrimary" numberOfLines={1}>
-                {overline}
-              </Text>
+              <HeaderText numberOfLines={1}>{overline}</HeaderText>
             ) : (
               overline
             )}
-            <Text role="heading" variant="title" color="onPrimary">
+            <HeaderText role="heading" variant="title">
               {title}
-            </Text>
+            </HeaderText>
           </View>
           {actions}
           <NotificationBell />

@@ -6,15 +6,17 @@ import { useSlideIn } from '../../hooks/common/useSlideIn';
 
 /** Less than half of MIN_TOUCH_SIZE, so that a button does not slide out from under a press. */
 const SLIDE_DISTANCE = 16;
+/** Clears the header's buttons. Measured from the top safe-area inset. */
+const TOP_OFFSET = 72;
 
-/** Slides a Card in over the header. The rest of the screen stays usable. */
+/** Slides a Card in below the header. The rest of the screen stays usable. */
 export function TopOverlay({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const translateY = useSlideIn(-SLIDE_DISTANCE);
 
   return (
     <Animated.View
-      style={[styles.overlay, { top: insets.top + spacing.xs, transform: [{ translateY }] }]}
+      style={[styles.overlay, { top: insets.top + TOP_OFFSET, transform: [{ translateY }] }]}
     >
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
         {children}
@@ -28,7 +30,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    maxHeight: '75%',
+    maxHeight: '68%',
     borderRadius: radius.card,
     borderWidth: 2,
     borderColor: colors.accent,

@@ -79,5 +79,5 @@ export function ReadingRow({ patientId, reading, hasDate }: ReadingRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  content: { flex: 1 },
+  content: { flex: 1, gap: 2 },
 });

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { formatPlace, type Place } from '../../utils/place';
+import { HeaderText } from '../common/HeaderText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
-import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 export function OriginButton({ origin, onPress }: { origin?: Place; onPress: () => void }) {
@@ -19,9 +19,7 @@ export function OriginButton({ origin, onPress }: { origin?: Place; onPress: () 
     >
       <Row gap="xs">
         <Icon name="location" size={16} color="onPrimary" />
-        <Text color="onPrimary" numberOfLines={1}>
-          {place}
-        </Text>
+        <HeaderText numberOfLines={1}>{place}</HeaderText>
         <Icon name="chevron-down" size={16} color="onPrimary" />
       </Row>
     </Touchable>

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.page,
   },
-  values: { flex: 1 },
+  values: { flex: 1, gap: 2 },
 });
