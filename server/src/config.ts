@@ -9,7 +9,7 @@ export const configSchema = databaseConfigSchema.extend({
   MAIL_FROM: z.string().min(1),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535).default(3000),
   /** Number of reverse proxies in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
 });

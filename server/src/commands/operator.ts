@@ -1,13 +1,14 @@
 import { InvalidArgumentError, program } from 'commander';
 import { databaseConfigSchema, readEnvironment } from '../config.js';
 import { createDatabase } from '../db/client.js';
-import { ApiError, createNotFoundError } from '../http/errors.js';
+import { createNotFoundError } from '../http/errors.js';
 import { idSchema } from '../http/schemas.js';
 import { createLogger } from '../logger.js';
 import { findDoctor } from '../modules/doctors/service.js';
 import { listDoctorAccounts, verifyDoctor } from '../modules/doctors/verification.js';
 import { selectReviews, serializeReview } from '../modules/ratings/reviews.js';
 import { removeRatingAsOperator } from '../modules/ratings/service.js';
+import { runCommand } from './run-command.js';
 
 const db = createDatabase(readEnvironment(databaseConfigSchema).DATABASE_URL, createLogger('warn'));
 
@@ -19,12 +20,20 @@ function parseId(text: string): string {
   return result.data;
 }
 
+function printRows(rows: object[], columnNames?: string[]): void {
+  if (rows.length === 0) {
+    console.log('Nothing to list.');
+  } else {
+    console.table(rows, columnNames);
+  }
+}
+
 program
   .command('doctors:list')
   .description('List doctor accounts, oldest first')
   .option('--unverified', 'only those awaiting verification')
   .action(async (options: { unverified?: boolean }) => {
-    console.table(await listDoctorAccounts(db, options));
+    printRows(await listDoctorAccounts(db, options));
   });
 
 program
@@ -45,7 +54,7 @@ program
       throw createNotFoundError('doctor', doctorId);
     }
     const reviews = (await selectReviews(db, doctorId)).map(serializeReview);
-    console.table(reviews, ['id', 'created_at', 'author_name', 'stars', 'feedback']);
+    printRows(reviews, ['id', 'created_at', 'author_name', 'stars', 'feedback']);
   });
 
 program
@@ -57,11 +66,4 @@ program
     console.log(`Removed rating ${ratingId}.`);
   });
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  console.error(error instanceof ApiError ? error.message : error);
-  process.exitCode = 1;
-} finally {
-  await db.$client.end();
-}
+await runCommand(db, () => program.parseAsync());

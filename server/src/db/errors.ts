@@ -1,3 +1,5 @@
+import pg from 'pg';
+
 // SQLSTATE: connection exception, insufficient resources, and shutdown or startup.
 const SQLSTATE_PATTERN = /^(08|53|57P)/;
 const SOCKET_ERROR_CODES = new Set([
@@ -26,4 +28,12 @@ export function isDatabaseUnavailable(error: unknown): boolean {
     DRIVER_MESSAGE_PATTERN.test(error.message) ||
     isDatabaseUnavailable(error.cause)
   );
+}
+
+/** Drizzle wraps the error that PostgreSQL returned. */
+export function findPostgresError(error: unknown): pg.DatabaseError | undefined {
+  if (error instanceof pg.DatabaseError) {
+    return error;
+  }
+  return error instanceof Error ? findPostgresError(error.cause) : undefined;
 }

@@ -8,14 +8,16 @@ import { setUpServer } from '../support/set-up-server.js';
 
 const server = await setUpServer();
 
-function runCommand(...commandArguments) {
+function runCommandOn(databaseUrl, commandArguments) {
   return promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', 'src/commands/operator.ts', ...commandArguments],
-    {
-      env: { ...process.env, DATABASE_URL: server.databaseUrl },
-    },
+    { env: { ...process.env, DATABASE_URL: databaseUrl } },
   );
+}
+
+function runCommand(...commandArguments) {
+  return runCommandOn(server.databaseUrl, commandArguments);
 }
 
 it('lists the doctors awaiting verification', async () => {
@@ -55,5 +57,14 @@ it.each([
   await expect(runCommand('doctors:verify', id)).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining(message),
+  });
+});
+
+it('explains a missing database in one line', async () => {
+  const result = runCommandOn(`${server.databaseUrl}_missing`, ['doctors:list']);
+
+  await expect(result).rejects.toMatchObject({
+    code: 1,
+    stderr: 'The database in DATABASE_URL does not exist. Create it with createdb.\n',
   });
 });
