@@ -21,6 +21,7 @@ it.each([
   { q: 'lodz', expected: 'Łódź, Łódź Voivodeship, Poland' },
   { q: 'Paris, Texas', expected: 'Paris, Texas, United States' },
   { q: 'portland me', expected: 'Portland, Maine, United States' },
+  { q: 'Cambridge, UK', expected: 'Cambridge, England, United Kingdom' },
   { q: 'Hanoi', expected: 'Hanoi, Hanoi, Vietnam' },
 ])('lists $expected first for $q', async ({ q, expected }) => {
   const labels = await searchTowns(q);

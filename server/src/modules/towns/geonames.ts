@@ -7,6 +7,7 @@ import { createIndexKeys, splitWords } from '../../utils/search-keys.js';
 import type { towns } from './tables.js';
 
 const MIN_POPULATION = 1000;
+const COUNTRY_ALIASES: Record<string, string> = { AE: 'UAE', GB: 'UK', US: 'USA' };
 
 // The packages use different editions of the region codes, so towns are joined by name and position.
 function createJoinKey(name: string, country: string, lat: number, lng: number): string {
@@ -33,7 +34,8 @@ export function listGeoNamesTowns(): (typeof towns.$inferInsert)[] {
       const [lng, lat] = city.loc.coordinates;
       const region = regionNames.get(createJoinKey(city.name, city.country, lat, lng));
       const country = countryNames.of(city.country) ?? city.country;
-      const label = [city.name, region, country, city.adminCode, city.country].join(' ');
+      const abbreviations = [city.adminCode, city.country, COUNTRY_ALIASES[city.country]];
+      const label = [city.name, region, country, ...abbreviations].join(' ');
       return {
         id: city.cityId,
         name: city.name,
