@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Slot } from '../../services/schema.generated';
 import { formatTime } from '../../utils/format/dates';
 import { Button } from '../common/Button';
 
 export const SLOT_GUTTER = 4;
+/** The window width that three buttons need at the default text size. */
+const MIN_THREE_COLUMN_WIDTH = 360;
 
 interface SlotButtonProps {
   slot: Slot;
@@ -16,9 +18,11 @@ interface SlotButtonProps {
 export function SlotButton({ slot, timeZone, isPending, onPress }: SlotButtonProps) {
   const { t } = useTranslation();
   const time = formatTime(slot.starts_at, timeZone);
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
 
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { minWidth }]}>
       {slot.status === 'booked' ? (
         <Button
           label={time}
@@ -41,7 +45,4 @@ export function SlotButton({ slot, timeZone, isPending, onPress }: SlotButtonPro
   );
 }
 
-const styles = StyleSheet.create({
-  // Three columns, or fewer when large text widens the buttons.
-  cell: { minWidth: '33.33%', padding: SLOT_GUTTER },
-});
+const styles = StyleSheet.create({ cell: { padding: SLOT_GUTTER } });
