@@ -71,6 +71,13 @@ test('a glucose value in the other unit', async ({ openApp, server }) => {
   await captureScreen(page, 'reading-form-unit-choice');
 });
 
+test('date and time picker', async ({ openApp, server }) => {
+  const page = await openHealth(openApp, await createPatient(server));
+  await pressButton(page, 'Add manually');
+  await pressButton(page, 'Measured');
+  await captureScreen(page, 'reading-form-picker');
+});
+
 test('rejected reading', async ({ openApp, server }) => {
   const page = await openHealth(openApp, TEST_LOGINS.patient);
   await page.clock.setSystemTime('2027-02-01T18:00:00Z');

@@ -19,6 +19,8 @@ const MAX_TEXT_SCALES = [
   // The count on NotificationBell.
   { selector: '[aria-label^=Notifications] + [aria-hidden]', maxScale: 1 },
   { selector: '[role=tablist], [data-testid=avatar], [style*=ionicons]', maxScale: 1 },
+  // The preview's input in place of the platform's date and time picker.
+  { selector: '[aria-label="Picker value"]', maxScale: 1 },
 ];
 
 /** Gives the page an iPhone's safe areas and the phone's text size setting. */
