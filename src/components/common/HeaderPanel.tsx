@@ -9,7 +9,7 @@ export function HeaderPanel({ style, children }: Pick<ViewProps, 'style' | 'chil
   return (
     <LinearGradient
       colors={[colors.link, colors.primary]}
-      style={[styles.panel, { paddingTop: insets.top + spacing.sm }, style]}
+      style={[styles.panel, { paddingTop: Math.max(insets.top, spacing.md) + spacing.sm }, style]}
     >
       {children}
     </LinearGradient>
